@@ -1,0 +1,6 @@
+import {atom} from 'jotai/vanilla';
+
+import {DEFAULT_SETTINGS, type Settings} from '@gilnoon/domain';
+
+/** Loaded from the key-value store before the first render, and written back on each change. */
+export const settingsAtom = atom<Settings>(DEFAULT_SETTINGS);
