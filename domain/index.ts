@@ -4,6 +4,7 @@ export * from './coordinates';
 export * from './facilityCache';
 export * from './geodesy';
 export * from './language';
+export * from './mapTiles';
 export * from './place';
 export * from './route';
 export * from './savedPlace';

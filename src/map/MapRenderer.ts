@@ -6,20 +6,17 @@ import type {Coordinates} from '@gilnoon/domain';
 export interface MapCamera {
   center: Coordinates;
   zoom: number;
-  /** The compass direction that is up on the screen. */
-  bearingDeg: number;
 }
 
-export interface MapViewProps {
+export interface BaseMapProps {
   mapStyle: StyleSpecification;
   camera: MapCamera;
 }
 
+/** Draws the vector tiles. The app draws the route and the pins on top, and rotates the whole. */
 export interface MapRenderer {
   /** Contains `{z}`, `{x}` and `{y}`. */
   tileUrlTemplate: string;
-  /** Contains `{fontstack}` and `{range}`. */
-  glyphUrlTemplate: string;
-  /** Draws a non-interactive map that fills its parent. */
-  MapView: ComponentType<MapViewProps>;
+  /** A north-up, non-interactive map that fills its parent. It must render correctly under a rotation transform. */
+  BaseMap: ComponentType<BaseMapProps>;
 }
