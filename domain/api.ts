@@ -14,11 +14,15 @@ export const API_LIMITS = {
   maxSearchResults: 20,
 } as const;
 
+/** PostgreSQL text cannot hold U+0000. */
+export const requestTextSchema = z
+  .string()
+  .refine(text => !text.includes('\0'), 'must not contain a NUL character');
+
 export const routeRequestSchema = z.object({
   start: coordinatesSchema,
   destination: coordinatesSchema,
-  entranceId: z
-    .string()
+  entranceId: requestTextSchema
     .min(1)
     .max(API_LIMITS.maxIdLength)
     .nullable()
