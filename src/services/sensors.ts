@@ -30,7 +30,7 @@ export interface PermissionService {
   /** Never prompts. Android cannot tell `undetermined` from `denied` without a prompt and reports `undetermined`. */
   checkLocationAccess(): Promise<LocationAccess>;
   requestLocationAccess(): Promise<LocationAccess>;
-  /** Resolves to whether notifications may be posted. Prompts at most once. */
+  /** Resolves to whether notifications may be posted. The system stops prompting after one refusal on iOS and two on Android. */
   requestNotificationAccess(): Promise<boolean>;
   /** Opens the system screen on which the user can resolve `access`. */
   openSystemSettings(access: LocationAccess): Promise<void>;
