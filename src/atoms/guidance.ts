@@ -1,0 +1,33 @@
+import {atom} from 'jotai/vanilla';
+
+import type {GuidancePlan} from '@/guidance/GuidancePlan';
+import type {Instruction} from '@/guidance/Instruction';
+import type {RouteState} from '@gilnoon/domain';
+
+export interface GuidanceView {
+  state: Exclude<RouteState, 'planned' | 'ended'>;
+  /** Holds the current route, which a reroute replaces. */
+  plan: GuidancePlan;
+  instruction: Instruction;
+  remainingDistanceM: number;
+  remainingDurationS: number;
+  /** The walked share of the current route, from 0 to 1. */
+  progressRatio: number;
+  /** True if the system refused to keep guidance running with the screen locked. */
+  isBackgroundRefused: boolean;
+}
+
+/** `null` before Start and after End. After an arrival it stays `arrived` until `GuidanceController.end`. */
+export const guidanceViewAtom = atom<GuidanceView | null>(null);
+
+/** True while guidance needs fixes, also in the background. */
+export const isGuidanceRunningAtom = atom(get => {
+  const view = get(guidanceViewAtom);
+  return view !== null && view.state !== 'arrived';
+});
+
+/** The plan of a walk that was running when the process last stopped. */
+export const resumablePlanAtom = atom<GuidancePlan | null>(null);
+
+/** The last arrival message, for Around to repeat. Held in memory only and cleared by the next Start. */
+export const arrivalMessageAtom = atom<string | null>(null);
