@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+
+import {type Glyph, Icon} from '@/components/Icon';
+import {useThemeColors} from '@/theme/useTheme';
+
+import type {Point} from './projection';
+import {useMapLayout} from './useMapLayout';
+
+const GLYPH_SIZE_RATIO = 0.56;
+
+interface MapPinProps {
+  point: Point;
+  glyph: Glyph;
+  isHazard?: boolean;
+  /** The rotation of the enclosing `MapCanvas`, which the pin undoes to stay upright. */
+  upBearingDeg: SharedValue<number>;
+}
+
+export function MapPin({
+  point,
+  glyph,
+  isHazard = false,
+  upBearingDeg,
+}: MapPinProps): ReactElement {
+  const colors = useThemeColors();
+  const {canvasSize, pinSize} = useMapLayout();
+  const uprightStyle = useAnimatedStyle(
+    () => ({transform: [{rotate: `${upBearingDeg.value}deg`}]}),
+    [upBearingDeg],
+  );
+  return (
+    <Animated.View
+      testID="map-pin"
+      style={[
+        {
+          position: 'absolute',
+          left: (canvasSize - pinSize) / 2 + point.x,
+          top: (canvasSize - pinSize) / 2 + point.y,
+          width: pinSize,
+          height: pinSize,
+          alignItems: 'center',
+          justifyContent: 'center',
+          borderRadius: pinSize / 2,
+          borderWidth: 2.5,
+          borderColor: isHazard ? colors.onHazard : colors.background,
+          backgroundColor: isHazard ? colors.hazard : colors.text,
+        },
+        uprightStyle,
+      ]}>
+      <Icon
+        glyph={glyph}
+        size={Math.round(pinSize * GLYPH_SIZE_RATIO)}
+        isScaled={false}
+        color={isHazard ? 'onHazard' : 'background'}
+      />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,49 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import MapPinGlyph from 'lucide-react-native/icons/map-pin';
+import {type ReactElement, useMemo} from 'react';
+import {useDerivedValue} from 'react-native-reanimated';
+
+import {HAZARD_GLYPHS} from '@/components/icons';
+import type {Route} from '@gilnoon/domain';
+
+import {MapCanvas} from './MapCanvas';
+import {MapFrame} from './MapFrame';
+import {MapPin} from './MapPin';
+import {RouteLine} from './RouteLine';
+import {layOutRoute} from './layOutRoute';
+import {useIsMapVisible} from './useIsMapVisible';
+import {useMapLayout} from './useMapLayout';
+
+/** The whole route with its hazards, turned so that it sets out toward 12 o'clock. */
+export function RouteMap({route}: {route: Route}): ReactElement | null {
+  const isMapVisible = useIsMapVisible();
+  const mapLayout = useMapLayout();
+  const {camera, upBearingDeg, linePoints, pins} = useMemo(
+    () => layOutRoute(route, mapLayout),
+    [route, mapLayout],
+  );
+  const sharedBearingDeg = useDerivedValue(() => upBearingDeg, [upBearingDeg]);
+  if (!isMapVisible) {
+    return null;
+  }
+  const destinationGlyph =
+    route.destination.entranceId === null ? MapPinGlyph : DoorOpen;
+  return (
+    <MapFrame>
+      <MapCanvas camera={camera} upBearingDeg={sharedBearingDeg}>
+        <RouteLine points={linePoints} />
+        {pins.map(({kind, point}, index) => (
+          <MapPin
+            key={index}
+            point={point}
+            glyph={
+              kind === 'destination' ? destinationGlyph : HAZARD_GLYPHS[kind]
+            }
+            isHazard={kind !== 'destination'}
+            upBearingDeg={sharedBearingDeg}
+          />
+        ))}
+      </MapCanvas>
+    </MapFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import {useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+
+import {useTextScale} from '@/theme/useTextScale';
+
+import type {Size} from './projection';
+
+const SCREEN_MARGIN = 16;
+const WINDOW_HEIGHT_RATIO = 0.235;
+const MIN_HEIGHT = 156;
+const PIN_SIZE = 38;
+
+export interface MapLayout extends Size {
+  /** The side of the rotating square, which covers the frame at every angle. */
+  canvasSize: number;
+  pinSize: number;
+}
+
+/** The map and its pins grow by half between 100% and 300% text. */
+export function useMapLayout(): MapLayout {
+  const window = useWindowDimensions();
+  const {textScale} = useTextScale();
+  return useMemo(() => {
+    const growth = 1 + (textScale - 1) / 4;
+    const width = window.width - 2 * SCREEN_MARGIN;
+    const height = Math.round(
+      Math.max(MIN_HEIGHT, window.height * WINDOW_HEIGHT_RATIO) * growth,
+    );
+    return {
+      width,
+      height,
+      canvasSize: Math.ceil(Math.hypot(width, height)),
+      pinSize: Math.round(PIN_SIZE * growth),
+    };
+  }, [window.width, window.height, textScale]);
+}
