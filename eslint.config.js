@@ -38,7 +38,14 @@ const RAW_CONTROLS = {
 const RAW_TEXT = {
   regex: '^react-native$',
   importNamePattern: '^Text$',
+  allowTypeImports: true,
   message: 'Use AppText, which applies the theme and the text scale.',
+};
+const ICON_BARREL = {
+  regex: '^lucide-react-native(/icons)?$',
+  allowTypeImports: true,
+  message:
+    'Import lucide-react-native/icons/<name>: Metro bundles every icon of the barrel.',
 };
 const REACT = {
   regex: '^(react|react-i18next|react-native.*|jotai)$',
@@ -127,7 +134,7 @@ module.exports = defineConfig(
   ),
   restrictImports(
     ['App.tsx', 'src/**'],
-    [...APP_BOUNDARY, DEVICE_LIBRARIES, RAW_CONTROLS, RAW_TEXT],
+    [...APP_BOUNDARY, DEVICE_LIBRARIES, RAW_CONTROLS, RAW_TEXT, ICON_BARREL],
   ),
   restrictImports(
     ['src/components/{AccessiblePressable,AppText}.tsx'],

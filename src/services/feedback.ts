@@ -1,3 +1,5 @@
+import type {HostInstance} from 'react-native';
+
 import type {Language} from '@gilnoon/domain';
 
 export type SpeechAvailability = 'available' | 'no_engine' | 'no_voice';
@@ -20,6 +22,8 @@ export interface SpeechEngine {
 export interface ScreenReaderService {
   isEnabled(): boolean;
   announce(text: string): void;
+  /** Moves the screen reader's focus to a mounted view. */
+  moveFocus(view: HostInstance): void;
 }
 
 export type VibrationPattern =

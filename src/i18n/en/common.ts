@@ -1,1 +1,36 @@
-export default {};
+export default {
+  appName: 'Gilnoon',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  loading: 'Loading',
+  selected: '{{label}} selected',
+  tabs: {
+    Around: 'Around',
+    Search: 'Search',
+    Saved: 'Saved',
+    Settings: 'Settings',
+  },
+  category: {
+    cafe: 'Café',
+    convenience: 'Convenience store',
+    toilet: 'Toilet',
+    subway: 'Subway',
+    bus_stop: 'Bus stop',
+    public: 'Public facility',
+    other: 'Place',
+  },
+  format: {
+    hour: "{{hour}}\u00A0o'clock",
+    meters: '{{meters}}\u00A0m',
+    kilometers: '{{kilometers}}\u00A0km',
+    minutes: '{{minutes}}\u00A0min',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
+  },
+  error: {
+    title: 'That went wrong',
+    body: 'This screen stopped working. Your saved places and settings are safe.',
+    action: 'Go back',
+  },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  appName: '길눈',
+  back: '뒤로',
+  close: '닫기',
+  cancel: '취소',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  selected: '{{label}} 선택됨',
+  tabs: {Around: '주변', Search: '검색', Saved: '저장', Settings: '설정'},
+  category: {
+    cafe: '카페',
+    convenience: '편의점',
+    toilet: '화장실',
+    subway: '지하철',
+    bus_stop: '버스 정류장',
+    public: '공공시설',
+    other: '장소',
+  },
+  format: {
+    hour: '{{hour}}시 방향',
+    meters: '{{meters}}\u00A0m',
+    kilometers: '{{kilometers}}\u00A0km',
+    minutes: '{{minutes}}분',
+    hoursAndMinutes: '{{hours}}시간 {{minutes}}분',
+  },
+  error: {
+    title: '문제가 생겼습니다',
+    body: '화면을 표시하지 못했습니다. 저장한 장소와 설정은 그대로 있습니다.',
+    action: '돌아가기',
+  },
+};

@@ -1,0 +1,95 @@
+import type {i18n as I18n} from 'i18next';
+import type {createStore} from 'jotai/vanilla';
+
+import {locationAccessAtom} from '@/atoms/position';
+import type {Services} from '@/services/Services';
+import type {LocationAccess} from '@/services/sensors';
+import type {Announcer} from '@/speech/Announcer';
+
+const DENIAL_KEY = 'locationAccess.denied';
+
+export type BlockedLocationAccess = Exclude<
+  LocationAccess,
+  'granted' | 'undetermined'
+>;
+
+export function isBlocked(
+  access: LocationAccess | null,
+): access is BlockedLocationAccess {
+  return access !== null && access !== 'granted' && access !== 'undetermined';
+}
+
+export interface LocationAccessMonitor {
+  /** Shows the system's prompt. */
+  requestAccess(): Promise<void>;
+  dispose(): void;
+}
+
+interface Dependencies {
+  services: Pick<Services, 'appState' | 'keyValueStore' | 'permissions'>;
+  store: ReturnType<typeof createStore>;
+  i18n: I18n;
+  announcer: Announcer;
+}
+
+/** Keeps `locationAccessAtom` current: at launch, after the prompt and on each return to the foreground. */
+export function createLocationAccessMonitor({
+  services: {appState, keyValueStore, permissions},
+  store,
+  i18n,
+  announcer,
+}: Dependencies): LocationAccessMonitor {
+  const t = i18n.getFixedT(null, 'permission');
+  // Android reports a denial as `undetermined`, so only this flag tells it from a first launch.
+  let wasDenied = keyValueStore.getString(DENIAL_KEY) === 'true';
+
+  function rememberDenial(isDenied: boolean): void {
+    if (isDenied === wasDenied) {
+      return;
+    }
+    wasDenied = isDenied;
+    try {
+      keyValueStore.setString(DENIAL_KEY, String(isDenied));
+    } catch {
+      // Without the stored flag, the next launch shows the permission gate again.
+    }
+  }
+
+  function applyAccess(reportedAccess: LocationAccess): void {
+    const access =
+      reportedAccess === 'undetermined' && wasDenied
+        ? 'denied'
+        : reportedAccess;
+    const previousAccess = store.get(locationAccessAtom);
+    if (access === previousAccess) {
+      return;
+    }
+    if (access !== 'services_off') {
+      rememberDenial(access === 'denied');
+    }
+    store.set(locationAccessAtom, access);
+    if (isBlocked(access)) {
+      announcer.announce(`${t(`${access}.title`)}. ${t(`${access}.body`)}`);
+    } else if (access === 'granted' && isBlocked(previousAccess)) {
+      announcer.announce(t('granted'));
+    }
+  }
+
+  async function checkAccess(): Promise<void> {
+    applyAccess(await permissions.checkLocationAccess());
+  }
+
+  checkAccess();
+  const stopWatching = appState.watchForeground(isForeground => {
+    if (isForeground) {
+      checkAccess();
+    }
+  });
+
+  return {
+    dispose: stopWatching,
+    async requestAccess() {
+      applyAccess(await permissions.requestLocationAccess());
+    },
+  };
+}
