@@ -1,1 +1,31 @@
-export default {};
+export default {
+  empty: 'No saved places yet',
+  emptyDetail: 'Open a place and press Save. It then works offline too.',
+  findPlace: 'Find a place',
+  unreadable: 'Could not open your places',
+  unreadableDetail: 'Nothing was deleted. Try again, or restart the app.',
+  goTo: 'Go to {{name}}',
+  rename: 'Rename',
+  renameNamed: 'Rename {{name}}',
+  nameLabel: 'Name',
+  nameLength: '{{length}} of {{max}} characters',
+  nameError: 'Use 1 to {{max}} characters',
+  saveName: 'Save name',
+  unsavedName: 'The new name is not saved yet',
+  discardName: 'Discard it',
+  details: 'Details',
+  delete: 'Delete',
+  deleteNamed: 'Delete {{name}}',
+  undo: 'Undo',
+  undoNamed: 'Undo deleting {{name}}',
+  succeeded: {
+    save: 'Saved “{{name}}”',
+    rename: 'Renamed to “{{name}}”',
+    delete: 'Deleted “{{name}}”',
+  },
+  failed: {
+    save: 'Could not save. Check the phone’s free space and try again.',
+    rename: 'Could not rename. The old name is kept.',
+    delete: 'Could not delete. The place is still saved.',
+  },
+};

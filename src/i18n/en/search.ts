@@ -1,1 +1,20 @@
-export default {};
+export default {
+  fieldLabel: 'Search for a place',
+  placeholder: 'Place or address',
+  shortPlaceholder: 'Place',
+  clear: 'Clear the search text',
+  cleared: 'Cleared',
+  idle: 'Where to?',
+  idleDetail:
+    'Type a name, a station exit or an address, or use the microphone on your keyboard.',
+  searching: 'Searching',
+  resultCount_one: '{{count}} place',
+  resultCount_other: '{{count}} places',
+  resultOrder_one: '{{count}} place',
+  resultOrder_other: '{{count}} places, best match first',
+  noResults: 'No places found',
+  noResultsDetail: 'Check the spelling, or try a shorter name.',
+  unavailable: 'Search unavailable',
+  unavailableDetail: 'Check your connection. Saved places still work.',
+  lastResults: 'These are your last results.',
+};

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  locating: '현재 위치를 찾는 중입니다',
+  locatingDetail: '높은 건물에서 떨어진 실외에서 더 빨리 찾습니다.',
+  insideArea: '{{area}} 길 안내 지역입니다',
+  outsideAreas: '길 안내 지역이 아닙니다',
+  outsideAreasLabel: '길 안내 지역이 아닙니다. 길 안내 지역 보기',
+  category: '시설 종류',
+  categoryButton: '시설 종류: {{category}}',
+  chip: {
+    cafe: '카페',
+    convenience: '편의점',
+    toilet: '화장실',
+    subway: '지하철',
+    bus_stop: '정류장',
+    public: '공공시설',
+  },
+  refresh: '새로 고침',
+  summary_other: '{{count}}곳 있습니다. 가장 가까운 곳: {{nearest}}',
+  empty: '{{radius}} 안에 없습니다',
+  emptyDetail: '다른 종류를 고르거나 이름으로 검색해 보세요.',
+  emptySavedData: '{{radius}} 안에 저장된 정보가 없습니다',
+  unavailable: '주변 시설을 불러올 수 없습니다',
+  unavailableDetail:
+    '인터넷 연결을 확인하세요. 저장한 장소는 그대로 쓸 수 있습니다.',
+  savedData: '저장된 정보',
+  savedDataAge: '{{age}} 전에 저장된 정보',
+  ageHours: '{{hours}}시간',
+  whereAmI: {
+    button: '현재 위치 듣기',
+    street: '{{street}} 근처',
+    landmarkOnly: '가장 가까운 장소',
+    nothing: '근처에 이름 있는 길이나 장소가 없습니다',
+    failed: '현재 위치를 조회할 수 없습니다. 인터넷 연결을 확인하세요.',
+    dismiss: '현재 위치 닫기',
+  },
+  arrival: {
+    heading: '마지막 도착 안내',
+    repeat: '다시 듣기',
+    repeatLabel: '도착 안내 다시 듣기',
+    dismiss: '도착 안내 닫기',
+  },
+};

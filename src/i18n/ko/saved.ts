@@ -1,1 +1,32 @@
-export default {};
+export default {
+  empty: '아직 저장한 장소가 없습니다',
+  emptyDetail: '장소를 열고 저장을 누르세요. 인터넷이 없어도 볼 수 있습니다.',
+  findPlace: '장소 찾기',
+  unreadable: '저장한 장소를 열지 못했습니다',
+  unreadableDetail:
+    '삭제된 것은 없습니다. 다시 시도하거나 앱을 다시 실행하세요.',
+  goTo: '{{name}}까지 가기',
+  rename: '이름 바꾸기',
+  renameNamed: '{{name}} 이름 바꾸기',
+  nameLabel: '이름',
+  nameLength: '{{max}}자 중 {{length}}자',
+  nameError: '1자에서 {{max}}자 사이로 입력하세요',
+  saveName: '이름 저장',
+  unsavedName: '새 이름을 아직 저장하지 않았습니다',
+  discardName: '저장 안 함',
+  details: '장소 정보',
+  delete: '삭제',
+  deleteNamed: '{{name}} 삭제',
+  undo: '되돌리기',
+  undoNamed: '{{name}} 삭제 되돌리기',
+  succeeded: {
+    save: '“{{name}}” 저장됨',
+    rename: '새 이름 “{{name}}” 저장됨',
+    delete: '“{{name}}” 삭제됨',
+  },
+  failed: {
+    save: '저장하지 못했습니다. 휴대폰 저장 공간을 확인하고 다시 시도하세요.',
+    rename: '이름을 바꾸지 못했습니다. 이전 이름은 그대로입니다.',
+    delete: '삭제하지 못했습니다. 장소는 그대로 저장되어 있습니다.',
+  },
+};

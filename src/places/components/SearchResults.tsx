@@ -1,0 +1,58 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {type Place, findServiceArea} from '@gilnoon/domain';
+
+import {joinPhrases} from '../describePlace';
+import {hasPositionAtom} from '../listOrigin';
+import type {PlaceSearch} from '../usePlaceSearch';
+import {PlaceRow} from './PlaceRow';
+import {SearchStatus} from './SearchStatus';
+import {SensorStatus} from './SensorStatus';
+
+interface SearchResultsProps {
+  search: PlaceSearch;
+  onSelect(place: Place): void;
+}
+
+/** Every state of a search but idle. It does not scroll by itself. */
+export function SearchResults({
+  search,
+  onSelect,
+}: SearchResultsProps): ReactElement {
+  const {t} = useTranslation(['common', 'place']);
+  const hasPosition = useAtomValue(hasPositionAtom);
+
+  function getNote(place: Place): string {
+    return joinPhrases([
+      // Bus stops are named after the places beside them.
+      place.category === 'bus_stop' && t('category.bus_stop'),
+      // Without a distance, only the address tells two branches apart.
+      !hasPosition && place.address,
+      !findServiceArea(place) && t('place:outsideServiceAreas'),
+    ]);
+  }
+
+  return (
+    <>
+      <SearchStatus search={search} />
+      {search.places.length > 0 && (
+        <>
+          <SensorStatus />
+          <View>
+            {search.places.map(place => (
+              <PlaceRow
+                key={place.id}
+                place={place}
+                note={getNote(place)}
+                onPress={onSelect}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {atom, useAtomValue} from 'jotai';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {locationFixAtom} from '@/atoms/position';
+import {AccessiblePressable} from '@/components/AccessiblePressable';
+import {Icon} from '@/components/Icon';
+import {StatusLine} from '@/components/StatusLine';
+import {useTextScale} from '@/theme/useTextScale';
+import {findServiceArea} from '@gilnoon/domain';
+
+const serviceAreaAtom = atom(get => {
+  const fix = get(locationFixAtom);
+  return fix && findServiceArea(fix);
+});
+
+/** Render it only once there is a position. */
+export function ServiceAreaBanner(): ReactElement {
+  const {t, i18n} = useTranslation('around');
+  const navigation = useNavigation();
+  const {isStacked} = useTextScale();
+  const area = useAtomValue(serviceAreaAtom);
+  if (area) {
+    const name = i18n.language === 'ko' ? area.name : area.nameEn;
+    return (
+      <StatusLine
+        icon={CircleCheck}
+        text={t('insideArea', {area: name})}
+        color="success"
+      />
+    );
+  }
+  return (
+    <AccessiblePressable
+      label={t('outsideAreasLabel')}
+      onPress={() => navigation.navigate('ServiceAreas')}
+      className="flex-row items-center gap-2 rounded-card bg-surface px-4 py-2">
+      <View className="flex-1">
+        <StatusLine icon={MapPinOff} text={t('outsideAreas')} color="text" />
+      </View>
+      {!isStacked && <Icon glyph={ChevronRight} color="textMuted" />}
+    </AccessiblePressable>
+  );
+}

@@ -1,0 +1,70 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
+import {
+  describeSituation,
+  joinPhrases,
+  joinSentences,
+} from '@/places/describePlace';
+import {useLiveDescription} from '@/places/useLiveDescription';
+import {formatSpokenDistance} from '@/speech/spokenUnits';
+import {NEARBY_RADIUS_M} from '@gilnoon/domain';
+
+import type {FacilityList} from './useFacilities';
+
+/**
+ * Speaks "saved data" and "facilities unavailable" when they begin. The result
+ * requests a summary of the list as well, which is spoken once it has loaded.
+ */
+export function useFacilityAnnouncements({
+  status,
+  places,
+  cachedAtMs,
+  isFetching,
+}: FacilityList): () => void {
+  const {t, i18n} = useTranslation('around');
+  const announce = useAnnounceIfVisible();
+  const describeDirection = useLiveDescription();
+  const [isSummaryDue, setIsSummaryDue] = useState(false);
+  const [announcedProblem, setAnnouncedProblem] = useState('');
+
+  const isSettled =
+    !isFetching && (status === 'ready' || status === 'unavailable');
+  const problem = joinPhrases([
+    status === 'unavailable' && t('unavailable'),
+    cachedAtMs !== null && t('savedData'),
+  ]);
+
+  function describeList(): string {
+    const [nearest] = places;
+    if (!nearest) {
+      return t(cachedAtMs === null ? 'empty' : 'emptySavedData', {
+        radius: formatSpokenDistance(i18n, NEARBY_RADIUS_M),
+      });
+    }
+    return t('summary', {
+      count: places.length,
+      nearest: joinPhrases([
+        nearest.name,
+        describeDirection(nearest),
+        describeSituation(i18n, nearest),
+      ]),
+    });
+  }
+
+  const announceOutcome = useEffectEvent(() => {
+    const hasSummary = isSummaryDue && status === 'ready';
+    announce(joinSentences([problem, hasSummary && describeList()]));
+    setAnnouncedProblem(problem);
+    setIsSummaryDue(false);
+  });
+  const isDue = isSettled && (isSummaryDue || problem !== announcedProblem);
+  useEffect(() => {
+    if (isDue) {
+      announceOutcome();
+    }
+  }, [isDue]);
+
+  return () => setIsSummaryDue(true);
+}

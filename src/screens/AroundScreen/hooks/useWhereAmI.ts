@@ -1,0 +1,82 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  headingDegAtom,
+  isLocationUncertainAtom,
+  locationFixAtom,
+} from '@/atoms/position';
+import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
+import {joinPhrases, joinSentences} from '@/places/describePlace';
+import {type Whereabouts, findWhereabouts} from '@/places/findWhereabouts';
+import {useLiveDescription} from '@/places/useLiveDescription';
+import {useAppRuntime} from '@/runtime/AppRuntimeContext';
+import {type Coordinates, getDistanceM} from '@gilnoon/domain';
+
+/** Beyond this distance from where it was asked, the answer may name the wrong street and is removed. */
+const ANSWER_RANGE_M = 50;
+
+export interface WhereAmI {
+  answer: Whereabouts | 'failed' | null;
+  ask(): void;
+  dismiss(): void;
+}
+
+export function useWhereAmI(): WhereAmI {
+  const {t} = useTranslation(['around', 'place']);
+  const {services, repositories, store} = useAppRuntime();
+  const announce = useAnnounceIfVisible();
+  const describeDirection = useLiveDescription();
+  const {data, isError, variables, mutate, reset} = useMutation({
+    mutationFn: (position: Coordinates) =>
+      findWhereabouts(services.api, repositories, position),
+  });
+
+  useEffect(
+    () =>
+      store.sub(locationFixAtom, () => {
+        const fix = store.get(locationFixAtom);
+        if (fix && variables && getDistanceM(fix, variables) > ANSWER_RANGE_M) {
+          reset();
+        }
+      }),
+    [store, variables, reset],
+  );
+
+  function describeAnswer({
+    street,
+    landmark,
+    isSavedData,
+  }: Whereabouts): string {
+    return joinSentences([
+      store.get(isLocationUncertainAtom) && t('place:locationUncertain'),
+      isSavedData && t('savedData'),
+      street &&
+        joinPhrases([
+          t('whereAmI.street', {street: street.name}),
+          describeDirection(street),
+        ]),
+      landmark && joinPhrases([landmark.name, describeDirection(landmark)]),
+      !street && !landmark && t('whereAmI.nothing'),
+      store.get(headingDegAtom) === null && t('place:headingUnavailable'),
+    ]);
+  }
+
+  return {
+    answer: isError ? 'failed' : (data ?? null),
+    ask() {
+      const fix = store.get(locationFixAtom);
+      if (!fix) {
+        announce(t('locating'));
+        return;
+      }
+      // Callbacks passed here run for the latest call only.
+      mutate(fix, {
+        onSuccess: answer => announce(describeAnswer(answer)),
+        onError: () => announce(t('whereAmI.failed')),
+      });
+    },
+    dismiss: reset,
+  };
+}

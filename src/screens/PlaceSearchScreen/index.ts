@@ -1,0 +1,1 @@
+export {PlaceSearchScreen} from './PlaceSearchScreen';

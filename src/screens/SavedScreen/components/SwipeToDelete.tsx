@@ -1,0 +1,46 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {AccessiblePressable} from '@/components/AccessiblePressable';
+import {AppText} from '@/components/AppText';
+import {Icon} from '@/components/Icon';
+
+interface SwipeToDeleteProps extends PropsWithChildren {
+  name: string;
+  onDelete(): void;
+}
+
+/** A swipe to the left reveals a Delete button. The swipe alone deletes nothing. */
+export function SwipeToDelete({
+  name,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
+  const {t} = useTranslation('saved');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      renderRightActions={() => (
+        <View aria-hidden={!isOpen}>
+          <AccessiblePressable
+            label={t('deleteNamed', {name})}
+            confirmation={null}
+            onPress={onDelete}
+            className="grow items-center bg-danger px-7">
+            <Icon glyph={Trash} size={28} color="onDanger" />
+            <AppText variant="label" color="onDanger">
+              {t('delete')}
+            </AppText>
+          </AccessiblePressable>
+        </View>
+      )}>
+      {children}
+    </Swipeable>
+  );
+}
