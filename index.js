@@ -7,8 +7,4 @@ import {name as appName} from './app.json';
 
 const services = createNativeServices();
 
-function Root() {
-  return <App services={services} />;
-}
-
-AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

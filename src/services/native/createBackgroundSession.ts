@@ -42,7 +42,7 @@ function startForegroundService(content: SessionContent): Promise<void> {
 /** Call it once at start-up: notifee needs its handlers before the first event. */
 export function createBackgroundSession(): BackgroundSessionService {
   let onRepeatPress: (() => void) | null = null;
-  let finishHeadlessTask: (() => void) | null = null;
+  const headlessTaskResolvers: (() => void)[] = [];
 
   async function handleEvent({type, detail}: Event): Promise<void> {
     if (
@@ -65,8 +65,9 @@ export function createBackgroundSession(): BackgroundSessionService {
   notifee.registerForegroundService(
     () =>
       new Promise(resolve => {
-        finishHeadlessTask = resolve;
-        if (!onRepeatPress) {
+        if (onRepeatPress) {
+          headlessTaskResolvers.push(resolve);
+        } else {
           resolve();
         }
       }),
@@ -92,7 +93,7 @@ export function createBackgroundSession(): BackgroundSessionService {
     stop: () =>
       enqueueTask(async () => {
         onRepeatPress = null;
-        finishHeadlessTask?.();
+        headlessTaskResolvers.splice(0).forEach(resolve => resolve());
         BackgroundTimer.stop();
         await notifee.stopForegroundService();
       }),

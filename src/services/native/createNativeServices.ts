@@ -16,12 +16,12 @@ import {createNotificationService} from './createNotificationService';
 import {createScreenReaderService} from './createScreenReaderService';
 import {createSpeechEngine} from './createSpeechEngine';
 import {createSqlDatabase} from './createSqlDatabase';
+import {createVibrationService} from './createVibrationService';
 import {getApiUrl} from './getApiUrl';
 import {getDeviceInfo} from './getDeviceInfo';
 import {locationService} from './locationService';
 import {mapRenderer} from './mapRenderer';
 import {permissionService} from './permissionService';
-import {vibrationService} from './vibrationService';
 
 /** Call it once per process, before the root component is registered. */
 export function createNativeServices(): Services {
@@ -48,6 +48,6 @@ export function createNativeServices(): Services {
     permissions: permissionService,
     screenReader: createScreenReaderService(),
     speech: createSpeechEngine(),
-    vibration: vibrationService,
+    vibration: createVibrationService(),
   };
 }

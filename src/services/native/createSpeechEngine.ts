@@ -3,7 +3,11 @@ import Tts, {type TtsEvent} from 'react-native-tts';
 
 import type {Language} from '@gilnoon/domain';
 
-import type {SpeechEngine, UtteranceOutcome} from '../feedback';
+import type {
+  SpeechAvailability,
+  SpeechEngine,
+  UtteranceOutcome,
+} from '../feedback';
 
 const VOICE_LOCALES: Record<Language, string> = {ko: 'ko-KR', en: 'en-US'};
 
@@ -40,7 +44,24 @@ async function selectVoice(locale: string): Promise<void> {
   }
 }
 
+async function prepareEngine(language: Language): Promise<SpeechAvailability> {
+  try {
+    await Tts.getInitStatus();
+    await Tts.setDucking(true);
+    await Tts.setIgnoreSilentSwitch('ignore');
+  } catch {
+    return 'no_engine';
+  }
+  try {
+    await selectVoice(VOICE_LOCALES[language]);
+  } catch {
+    return 'no_voice';
+  }
+  return 'available';
+}
+
 export function createSpeechEngine(): SpeechEngine {
+  let preparation: Promise<SpeechAvailability> | null = null;
   let activeUtterance: Utterance | null = null;
 
   function settleOnEvent(eventName: string, outcome: UtteranceOutcome): void {
@@ -58,42 +79,42 @@ export function createSpeechEngine(): SpeechEngine {
     settleOnEvent('tts-error', 'refused');
   }
 
+  async function startUtterance(
+    utterance: Utterance,
+    text: string,
+    rate: number,
+  ): Promise<void> {
+    // Android rejects every call until its engine has initialized.
+    await preparation;
+    if (activeUtterance !== utterance) {
+      return;
+    }
+    // Native calls run in order. Issuing both at once keeps a later `stop` behind `speak`.
+    const [, utteranceId] = await Promise.all([
+      Tts.setDefaultRate(toPlatformRate(rate), true),
+      Tts.speak(text),
+    ]);
+    utterance.id = utteranceId;
+  }
+
   return {
-    async prepare(language) {
-      try {
-        await Tts.getInitStatus();
-        await Tts.setDucking(true);
-        await Tts.setIgnoreSilentSwitch('ignore');
-      } catch {
-        return 'no_engine';
-      }
-      try {
-        await selectVoice(VOICE_LOCALES[language]);
-      } catch {
-        return 'no_voice';
-      }
-      return 'available';
+    prepare(language) {
+      preparation = prepareEngine(language);
+      return preparation;
     },
 
     speak(text, rate) {
       return new Promise(resolve => {
-        const utterance: Utterance = {id: null, resolve};
-        activeUtterance = utterance;
-        // Native calls run in order. Issuing both at once keeps a later `stop` behind `speak`.
-        Promise.all([
-          Tts.setDefaultRate(toPlatformRate(rate), true),
-          Tts.speak(text),
-        ]).then(
-          ([, utteranceId]) => {
-            utterance.id = utteranceId;
-          },
-          () => resolve('refused'),
+        activeUtterance = {id: null, resolve};
+        startUtterance(activeUtterance, text, rate).catch(() =>
+          resolve('refused'),
         );
       });
     },
 
     stop() {
       activeUtterance?.resolve('stopped');
+      activeUtterance = null;
       // Android rejects while the engine is not initialized, when nothing is playing.
       Tts.stop(false).catch(() => {});
     },

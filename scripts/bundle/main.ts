@@ -1,0 +1,60 @@
+// Builds both release bundles as Gradle and Xcode do: Metro without minification, then Hermes.
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, rmSync, statSync} from 'node:fs';
+import path from 'node:path';
+
+import {reportProblems} from '../reportProblems';
+import {REPOSITORY_ROOT, readText, resolvePath} from '../repository';
+import {runNodeScript} from '../runNodeScript';
+import {type Bundle, findBundleProblems} from './findBundleProblems';
+
+const OUTPUT_DIRECTORY = resolvePath('build/bundle');
+
+const HERMES_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function readModulePaths(sourceMapPath: string): string[] {
+  const {sources}: {sources: string[]} = JSON.parse(readText(sourceMapPath));
+  return sources.map(source =>
+    path.relative(REPOSITORY_ROOT, source).replaceAll(path.sep, '/'),
+  );
+}
+
+function buildBundle(platform: string): Bundle {
+  const basePath = path.join(OUTPUT_DIRECTORY, platform);
+  runNodeScript('react-native/cli.js', [
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${basePath}.js`,
+    `--sourcemap-output=${basePath}.js.map`,
+  ]);
+  execFileSync(
+    require.resolve(
+      `hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`,
+    ),
+    ['-w', '-O', '-emit-binary', `-out=${basePath}.hbc`, `${basePath}.js`],
+    {stdio: 'inherit'},
+  );
+  return {
+    platform,
+    bytecodeBytes: statSync(`${basePath}.hbc`).size,
+    modulePaths: readModulePaths(`${basePath}.js.map`),
+  };
+}
+
+rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+
+for (const platform of ['android', 'ios']) {
+  const bundle = buildBundle(platform);
+  console.log(
+    `build/bundle/${platform}.hbc: ${(bundle.bytecodeBytes / 1e6).toFixed(2)} MB, ${bundle.modulePaths.length} modules`,
+  );
+  reportProblems(findBundleProblems(bundle));
+}
