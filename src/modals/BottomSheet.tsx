@@ -53,7 +53,7 @@ export function BottomSheet({
             className="flex-1 justify-end bg-scrim"
             style={{paddingTop: insets.top + 8}}>
             <View
-              aria-modal
+              collapsable={false}
               onAccessibilityEscape={onClose}
               className={mergeClasses(
                 'shrink rounded-t-[28px] border-2 border-b-0 border-divider bg-background',

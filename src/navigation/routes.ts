@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Place} from '@gilnoon/domain';
+import type {Coordinates, Place, Route} from '@gilnoon/domain';
 
 export type TabParamList = {
   Around: undefined;
@@ -10,12 +10,17 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type EndpointRole = 'start' | 'destination';
+
 export type RootStackParamList = {
   PermissionGate: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PlaceInfo: {place: Place};
   /** Without `start`, the route begins at the current location. */
   RouteSetup: {start?: Place; destination?: Place};
+  /** Without `biasPosition`, its search is biased to the current location. */
+  RoutePlacePicker: {role: EndpointRole; biasPosition?: Coordinates};
+  RouteSteps: {route: Route};
   Guidance: undefined;
   ServiceAreas: undefined;
   VibrationPatterns: undefined;

@@ -1,12 +1,15 @@
 import type {i18n as I18n} from 'i18next';
 import type {createStore} from 'jotai/vanilla';
 
-import {locationAccessAtom} from '@/atoms/position';
+import {isGuidanceRunningAtom} from '@/atoms/guidance';
+import {isLocationUncertainAtom, locationAccessAtom} from '@/atoms/position';
 import type {Services} from '@/services/Services';
+import type {Unsubscribe} from '@/services/platform';
 import type {LocationAccess} from '@/services/sensors';
 import type {Announcer} from '@/speech/Announcer';
 
 const DENIAL_KEY = 'locationAccess.denied';
+const RECHECK_INTERVAL_MS = 2000;
 
 export type BlockedLocationAccess = Exclude<
   LocationAccess,
@@ -26,15 +29,22 @@ export interface LocationAccessMonitor {
 }
 
 interface Dependencies {
-  services: Pick<Services, 'appState' | 'keyValueStore' | 'permissions'>;
+  services: Pick<
+    Services,
+    'appState' | 'clock' | 'keyValueStore' | 'permissions'
+  >;
   store: ReturnType<typeof createStore>;
   i18n: I18n;
   announcer: Announcer;
 }
 
-/** Keeps `locationAccessAtom` current: at launch, after the prompt and on each return to the foreground. */
+/**
+ * Keeps `locationAccessAtom` current: at launch, after the prompt and on each return to the
+ * foreground. Android's quick-settings switch causes no foreground change, so it also
+ * checks when fixes stop, and polls while location services are off.
+ */
 export function createLocationAccessMonitor({
-  services: {appState, keyValueStore, permissions},
+  services: {appState, clock, keyValueStore, permissions},
   store,
   i18n,
   announcer,
@@ -42,6 +52,7 @@ export function createLocationAccessMonitor({
   const t = i18n.getFixedT(null, 'permission');
   // Android reports a denial as `undetermined`, so only this flag tells it from a first launch.
   let wasDenied = keyValueStore.getString(DENIAL_KEY) === 'true';
+  let cancelRecheck: Unsubscribe | undefined;
 
   function rememberDenial(isDenied: boolean): void {
     if (isDenied === wasDenied) {
@@ -77,19 +88,35 @@ export function createLocationAccessMonitor({
 
   async function checkAccess(): Promise<void> {
     applyAccess(await permissions.checkLocationAccess());
+    scheduleRecheck();
   }
 
-  checkAccess();
-  const stopWatching = appState.watchForeground(isForeground => {
-    if (isForeground) {
-      checkAccess();
+  function scheduleRecheck(): void {
+    cancelRecheck?.();
+    const isLocationNeeded =
+      appState.isForeground() || store.get(isGuidanceRunningAtom);
+    if (store.get(locationAccessAtom) === 'services_off' && isLocationNeeded) {
+      cancelRecheck = clock.setTimeout(checkAccess, RECHECK_INTERVAL_MS);
     }
-  });
+  }
+
+  const subscriptions = [
+    appState.watchForeground(isForeground => isForeground && checkAccess()),
+    store.sub(
+      isLocationUncertainAtom,
+      () => store.get(isLocationUncertainAtom) && checkAccess(),
+    ),
+  ];
+  checkAccess();
 
   return {
-    dispose: stopWatching,
     async requestAccess() {
       applyAccess(await permissions.requestLocationAccess());
+      scheduleRecheck();
+    },
+    dispose() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      cancelRecheck?.();
     },
   };
 }

@@ -23,6 +23,6 @@ export default {
   },
   services_off: {
     title: 'Location services are off',
-    body: 'Location is turned off for the whole phone. Turn it on to use Around and guidance. Search and Settings still work.',
+    body: 'To use Around and guidance, turn on Location in the phone settings. On an iPhone it is under Privacy & Security.',
   },
 };

@@ -1,0 +1,30 @@
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import {useTextScale} from '@/theme/useTextScale';
+
+const SCREEN_MARGIN = 16;
+const SHORT_SCREEN_HEIGHT = 700;
+const SHORT_SCREEN_MAX_FONT_SIZE = 64;
+
+export interface GuidanceLayout {
+  contentWidth: number;
+  maxFontSize: number;
+  hasProgress: boolean;
+}
+
+/** Depends only on the screen and the text scale, so that the instruction keeps its position in every state. */
+export function useGuidanceLayout(): GuidanceLayout {
+  const {width, height} = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const {isLargeText, isStacked} = useTextScale();
+  const isShortScreen =
+    height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+  return {
+    contentWidth: width - insets.left - insets.right - 2 * SCREEN_MARGIN,
+    maxFontSize: isShortScreen ? SHORT_SCREEN_MAX_FONT_SIZE : Infinity,
+    hasProgress: isShortScreen ? !isLargeText : !isStacked,
+  };
+}

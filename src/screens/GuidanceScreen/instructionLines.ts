@@ -1,0 +1,32 @@
+import type {RelativeSide} from '@/guidance/Instruction';
+import {formatSpokenDistance, formatSpokenHour} from '@/speech/spokenUnits';
+
+import type {DescriptionContext, InstructionLine} from './InstructionContent';
+
+export function createWordLine(text: string): InstructionLine {
+  return {text, spokenText: text};
+}
+
+/** Returns the hour, or `side` while the heading is unavailable. */
+export function createDirectionLine(
+  {i18n, t, wording}: DescriptionContext,
+  hour: number | null,
+  side: RelativeSide,
+): InstructionLine {
+  return hour === null
+    ? createWordLine(t(`side.${side}`))
+    : {
+        text: t(`hour.${wording}`, {hour}),
+        spokenText: formatSpokenHour(i18n, hour),
+      };
+}
+
+export function createDistanceLine(
+  {i18n, formatDistance}: DescriptionContext,
+  distanceM: number,
+): InstructionLine {
+  return {
+    text: formatDistance(distanceM),
+    spokenText: formatSpokenDistance(i18n, distanceM),
+  };
+}

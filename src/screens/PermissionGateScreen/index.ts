@@ -1,0 +1,1 @@
+export {PermissionGateScreen} from './PermissionGateScreen';

@@ -1,0 +1,28 @@
+import type {ScreenStates} from '../ScreenState';
+
+export default {
+  launch: {
+    // The real state lasts a few frames. A check that reports no result holds it.
+    async arrange(phone) {
+      await phone.page.evaluate(() => {
+        Object.assign(window.preview.services.permissions, {
+          checkLocationAccess: async () => null,
+        });
+      });
+      await phone.setConditions({isForeground: false});
+      await phone.setConditions({isForeground: true});
+      await phone.getByLabel(phone.t('appName')).waitFor();
+    },
+  },
+  unexpectedError: {
+    async arrange(phone) {
+      await phone.page.evaluate(() => {
+        window.preview.services.keepAwake.acquire = () => {
+          throw new Error('keepAwake.acquire failed.');
+        };
+      });
+      await phone.startGuidance('Gangnam Library');
+      await phone.waitForText(phone.t('error.title'));
+    },
+  },
+} satisfies ScreenStates;
