@@ -4,6 +4,7 @@ import {type ReactElement, useMemo} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 
 import {HAZARD_GLYPHS} from '@/components/icons';
+import {useSetting} from '@/hooks/useSetting';
 import type {Route} from '@gilnoon/domain';
 
 import {MapCanvas} from './MapCanvas';
@@ -11,12 +12,11 @@ import {MapFrame} from './MapFrame';
 import {MapPin} from './MapPin';
 import {RouteLine} from './RouteLine';
 import {layOutRoute} from './layOutRoute';
-import {useIsMapVisible} from './useIsMapVisible';
 import {useMapLayout} from './useMapLayout';
 
 /** The whole route with its hazards, turned so that it sets out toward 12 o'clock. */
 export function RouteMap({route}: {route: Route}): ReactElement | null {
-  const isMapVisible = useIsMapVisible();
+  const [isMapVisible] = useSetting('mapVisible');
   const mapLayout = useMapLayout();
   const {camera, upBearingDeg, linePoints, pins} = useMemo(
     () => layOutRoute(route, mapLayout),

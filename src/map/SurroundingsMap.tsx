@@ -2,11 +2,11 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 
 import {locationFixAtom} from '@/atoms/position';
+import {useSetting} from '@/hooks/useSetting';
 import type {Place} from '@gilnoon/domain';
 
 import {MapFrame} from './MapFrame';
 import {SurroundingsScene} from './SurroundingsScene';
-import {useIsMapVisible} from './useIsMapVisible';
 
 interface SurroundingsMapProps {
   /** Nearest first. */
@@ -17,7 +17,7 @@ interface SurroundingsMapProps {
 export function SurroundingsMap({
   places,
 }: SurroundingsMapProps): ReactElement | null {
-  const isMapVisible = useIsMapVisible();
+  const [isMapVisible] = useSetting('mapVisible');
   const fix = useAtomValue(locationFixAtom);
   if (!isMapVisible) {
     return null;

@@ -11,7 +11,9 @@ import {GuidanceScreen} from '@/screens/GuidanceScreen';
 import {LaunchScreen} from '@/screens/LaunchScreen';
 import {PermissionGateScreen} from '@/screens/PermissionGateScreen';
 import {PlaceInfoScreen} from '@/screens/PlaceInfoScreen';
+import {RoutePlacePickerScreen} from '@/screens/RoutePlacePickerScreen';
 import {RouteSetupScreen} from '@/screens/RouteSetupScreen';
+import {RouteStepsScreen} from '@/screens/RouteStepsScreen';
 import {ServiceAreasScreen} from '@/screens/ServiceAreasScreen';
 import {VibrationPatternsScreen} from '@/screens/VibrationPatternsScreen';
 
@@ -65,6 +67,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="PlaceInfo" component={PlaceInfoScreen} />
             <Stack.Screen name="RouteSetup" component={RouteSetupScreen} />
+            <Stack.Screen
+              name="RoutePlacePicker"
+              component={RoutePlacePickerScreen}
+            />
+            <Stack.Screen name="RouteSteps" component={RouteStepsScreen} />
             <Stack.Screen name="ServiceAreas" component={ServiceAreasScreen} />
             <Stack.Screen
               name="VibrationPatterns"

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {PlaceRow} from '@/places/components/PlaceRow';
+import type {Place} from '@gilnoon/domain';
+
+interface PlaceSectionProps {
+  title: string;
+  places: Place[];
+  onSelect(place: Place): void;
+}
+
+/** Renders nothing without places. */
+export function PlaceSection({
+  title,
+  places,
+  onSelect,
+}: PlaceSectionProps): ReactElement | null {
+  if (places.length === 0) {
+    return null;
+  }
+  return (
+    <View className="pt-2">
+      <AppText variant="caption" color="textMuted" accessibilityRole="header">
+        {title}
+      </AppText>
+      {places.map(place => (
+        <PlaceRow key={place.id} place={place} onPress={onSelect} />
+      ))}
+    </View>
+  );
+}

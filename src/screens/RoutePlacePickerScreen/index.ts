@@ -1,0 +1,1 @@
+export {RoutePlacePickerScreen} from './RoutePlacePickerScreen';

@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {EndpointRole} from '@/navigation/routes';
+
+import {type Endpoints, getEndpointPosition} from '../Endpoint';
+
+/** Returns a function that opens the place picker. A search for the destination is biased to a chosen start. */
+export function useChooseEndpoint({
+  start,
+}: Endpoints): (role: EndpointRole) => void {
+  const navigation = useNavigation();
+  return role =>
+    navigation.navigate('RoutePlacePicker', {
+      role,
+      biasPosition:
+        role === 'destination' && start
+          ? getEndpointPosition(start)
+          : undefined,
+    });
+}

@@ -1,0 +1,80 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CarFront from 'lucide-react-native/icons/car-front';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {type Glyph, Icon} from '@/components/Icon';
+import {HAZARD_GLYPHS} from '@/components/icons';
+import {useFormatters} from '@/i18n/useFormatters';
+import {mergeClasses} from '@/theme/mergeClasses';
+import {useTextScale} from '@/theme/useTextScale';
+import type {Maneuver, Step} from '@gilnoon/domain';
+
+import {describeStep} from './describeStep';
+
+const MANEUVER_GLYPHS: Record<Maneuver, Glyph> = {
+  straight: ArrowUp,
+  left: CornerUpLeft,
+  right: CornerUpRight,
+  slight_left: ArrowUpLeft,
+  slight_right: ArrowUpRight,
+  uturn: Undo2,
+  arrive: MapPin,
+};
+
+function getStepGlyph({crossing, hazard, maneuver}: Step): Glyph {
+  if (crossing && crossing.kind !== 'marked') {
+    return CarFront;
+  }
+  return hazard === 'none' ? MANEUVER_GLYPHS[maneuver] : HAZARD_GLYPHS[hazard];
+}
+
+/** One stop on a timeline. From 200% text the badge moves above the words. */
+export function StepRow({step}: {step: Step}): ReactElement {
+  const {t, i18n} = useTranslation('routeSetup');
+  const {formatDistance} = useFormatters();
+  const {isStacked} = useTextScale();
+  const isHazard = step.hazard !== 'none';
+  const isLast = step.maneuver === 'arrive';
+  return (
+    <View
+      accessible
+      accessibilityLabel={describeStep(i18n, step)}
+      className={
+        isStacked ? 'gap-2 border-b border-divider py-4' : 'flex-row gap-3.5'
+      }>
+      <View className={isStacked ? 'items-start' : 'items-center'}>
+        <View
+          className={mergeClasses(
+            'rounded-full border-2 p-2.5',
+            isHazard
+              ? 'border-hazardText bg-hazard'
+              : 'border-border bg-surface',
+          )}>
+          <Icon
+            glyph={getStepGlyph(step)}
+            size={28}
+            color={isHazard ? 'onHazard' : 'accent'}
+          />
+        </View>
+        {!isStacked && !isLast && <View className="w-1 grow bg-border" />}
+      </View>
+      <View className={isStacked ? 'gap-1' : 'flex-1 gap-0.5 pb-5 pt-3'}>
+        <AppText variant="heading">{step.text}</AppText>
+        {!isLast && (
+          <AppText color="textMuted">
+            {t('steps.continueFor', {distance: formatDistance(step.distanceM)})}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
