@@ -1,0 +1,72 @@
+/** The rules below apply to pieces of the roadway's outline no longer than this. */
+const PIECE_LENGTH_M = 8;
+const ROAD_SEARCH_RADIUS_M = 32;
+/** A mapped sidewalk this near an inferred one, on the same side of the road, is the same sidewalk. */
+const REDUNDANCY_RADIUS_M = 12;
+/** The left of a one-way road is a median when another road lies this near, with no building between. */
+const MAX_MEDIAN_WIDTH_M = 25;
+
+/** Where the surface roads stop without a minor street that continues them: a tunnel, a viaduct or the edge of the extract. */
+const FIND_ROAD_ENDS = `
+  CREATE TEMP TABLE walk_road_end AS
+  SELECT point AS geom
+  FROM walk_surface_road AS road, pg_temp.dump_points(ST_Boundary(road.geom)) AS point
+  WHERE NOT EXISTS (
+      SELECT FROM walk_surface_road AS other WHERE other.id <> road.id AND ST_DWithin(other.geom, point, 0.001))
+    AND (
+      EXISTS (SELECT FROM walk_road AS other WHERE other.id <> road.id AND ST_DWithin(other.geom, point, 0.001))
+      OR NOT EXISTS (SELECT FROM walk_path_way AS way WHERE way.is_street AND ST_DWithin(way.geom, point, 0.001)));
+  CREATE INDEX ON walk_road_end USING gist (geom);`;
+
+const CUT_OUTLINE = `
+  CREATE TEMP TABLE walk_outline_piece AS
+  SELECT piece.geom, midpoint, road.*, ST_ClosestPoint(road.center_line, midpoint) AS road_point,
+    pg_temp.is_on_right(ST_StartPoint(road.center_line), road.bearing, midpoint) AS is_on_right
+  FROM walk_roadway AS roadway
+  CROSS JOIN ST_DumpSegments(ST_Segmentize(roadway.geom, ${PIECE_LENGTH_M})) AS piece
+  CROSS JOIN pg_temp.get_midpoint(piece.geom) AS midpoint
+  CROSS JOIN LATERAL (
+    SELECT geom AS center_line, bearing, structure, is_one_way, is_link, allows_left_sidewalk, allows_right_sidewalk
+    FROM walk_road_segment
+    WHERE geom && ST_Expand(midpoint, ${ROAD_SEARCH_RADIUS_M})
+    ORDER BY ST_Distance(geom, midpoint) - offset_m LIMIT 1
+  ) AS road;`;
+
+const REMOVE_IMPLAUSIBLE_PIECES = `
+  DELETE FROM walk_outline_piece AS piece
+  WHERE NOT CASE WHEN is_on_right THEN allows_right_sidewalk ELSE allows_left_sidewalk END
+    OR EXISTS (SELECT FROM walk_road_end WHERE ST_DWithin(walk_road_end.geom, road_point, 0.01))
+    OR EXISTS (SELECT FROM walk_obstacle AS obstacle WHERE ST_Intersects(obstacle.geom, piece.geom)
+      AND piece.structure = 'ground')
+    OR (is_one_way AND NOT is_link AND NOT is_on_right AND EXISTS (
+      SELECT FROM ST_MakeLine(midpoint, pg_temp.offset_point(midpoint, piece.bearing - pi() / 2, ${MAX_MEDIAN_WIDTH_M})) AS ray
+      JOIN walk_road_segment AS other ON ST_Intersects(other.geom, ray)
+      WHERE other.is_one_way AND cos(other.bearing - piece.bearing) < -cosd(30)
+        AND NOT EXISTS (SELECT FROM walk_building WHERE ST_Intersects(walk_building.geom, ray))));`;
+
+const INSERT_LINES = `
+  INSERT INTO walk_line (kind, level, geom)
+  SELECT kind, level, ST_Simplify(pg_temp.dump_lines(ST_LineMerge(ST_Collect(geom), true)), 0.01, true)
+  FROM (
+    SELECT geom, CASE structure WHEN 'ground' THEN 'ground' ELSE 'separated' END AS level,
+      CASE WHEN EXISTS (
+        SELECT FROM walk_line AS mapped, ST_ShortestLine(midpoint, mapped.geom) AS gap
+        WHERE mapped.kind = 'sidewalk' AND ST_DWithin(mapped.geom, midpoint, ${REDUNDANCY_RADIUS_M})
+          AND (mapped.level = 'ground') = (piece.structure = 'ground')
+          AND ST_DWithin(mapped.geom, ST_StartPoint(piece.geom), ST_Length(gap) + ST_Length(piece.geom) / 4)
+          AND ST_DWithin(mapped.geom, ST_EndPoint(piece.geom), ST_Length(gap) + ST_Length(piece.geom) / 4)
+          AND NOT ST_DWithin(ST_Boundary(mapped.geom), ST_EndPoint(gap), 0.001)
+          AND NOT EXISTS (SELECT FROM walk_road_segment AS road WHERE ST_Intersects(road.geom, gap))
+      ) THEN 'redundant_sidewalk' ELSE 'inferred_sidewalk' END AS kind
+    FROM walk_outline_piece AS piece
+  ) AS classified
+  GROUP BY kind, level;
+  ANALYZE walk_line;`;
+
+/** Adds the outline of the roadway to `walk_line`, wherever a sidewalk can plausibly be. */
+export const BUILD_INFERRED_SIDEWALKS = [
+  FIND_ROAD_ENDS,
+  CUT_OUTLINE,
+  REMOVE_IMPLAUSIBLE_PIECES,
+  INSERT_LINES,
+].join('');

@@ -1,0 +1,73 @@
+import type {Crossing, LocalizedText, Stairs} from '@gilnoon/domain';
+
+import type {Point} from './plane';
+
+export type EdgeKind =
+  | 'sidewalk'
+  | 'inferred_sidewalk'
+  /** An inferred sidewalk beside a mapped one. It only bridges gaps in the mapped one. */
+  | 'redundant_sidewalk'
+  /** A short inferred link that attaches the end of a crossing or a path to a sidewalk. */
+  | 'connector'
+  | 'footway'
+  | 'trail'
+  | 'indoor'
+  | 'shared_street'
+  | 'parking_aisle'
+  | 'crossing'
+  | 'ramp'
+  | 'stairs'
+  | 'escalator'
+  | 'elevator';
+
+/** Only `ground` lines join where they intersect; the others join at shared OSM nodes. */
+export type Level = 'ground' | 'separated' | 'underground';
+
+export type Side = 'left' | 'right';
+
+export interface GraphCrossing extends Omit<
+  Crossing,
+  'roadName' | 'endsOnIsland'
+> {
+  roadName: LocalizedText | null;
+}
+
+export interface GraphEdge {
+  sourceNode: number;
+  targetNode: number;
+  kind: EdgeKind;
+  level: Level;
+  name: LocalizedText | null;
+  /** For travel from `sourceNode` to `targetNode`, as is `stairs.direction`. */
+  roadSide: Side | null;
+  stairs: Stairs | null;
+  wayId: string | null;
+  crossing: GraphCrossing | null;
+  points: Point[];
+  lengthM: number;
+}
+
+export interface GraphNode {
+  /** The crossing of the minor street whose center line passes through the node. */
+  crossing: GraphCrossing | null;
+  isElevator: boolean;
+  isOnIsland: boolean;
+}
+
+export interface Obstacle {
+  kind: 'road' | 'railway' | 'water' | 'barrier';
+  points: Point[];
+}
+
+export interface Graph {
+  edges: GraphEdge[];
+  /** Node ids are 0 to `nodeCount` - 1. */
+  nodeCount: number;
+  /** Only the nodes that have an attribute. */
+  nodes: Map<number, GraphNode>;
+  obstacles: Obstacle[];
+}
+
+export function isStreet({kind}: GraphEdge): boolean {
+  return kind === 'shared_street' || kind === 'parking_aisle';
+}

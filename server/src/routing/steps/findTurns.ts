@@ -1,0 +1,129 @@
+import simplify from 'simplify-js';
+
+import {type Maneuver, getAngleDifferenceDeg} from '@gilnoon/domain';
+
+import type {Polyline} from '../Polyline';
+import type {Feature} from './findFeatures';
+
+/** A line that strays less than this from its chord is straight. */
+const KINK_TOLERANCE_M = 2.5;
+/** A corner this near another step is part of that step. */
+export const MIN_STEP_SPACING_M = 6;
+/** Two slight turns to one side within this distance are one rounded corner. */
+const MAX_ROUNDED_CORNER_M = 16;
+/** A direction is measured over at most this distance. */
+const DIRECTION_LENGTH_M = 18;
+const MIN_SLIGHT_TURN_DEG = 30;
+const MIN_TURN_DEG = 60;
+const MIN_UTURN_DEG = 155;
+
+/** Returns the change of direction at `offsetsM[index]`, measured no farther than its neighbors. Positive is to the right. */
+export function getTurnAngleDeg(
+  polyline: Polyline,
+  offsetsM: number[],
+  index: number,
+): number {
+  const offsetM = offsetsM[index];
+  const previousM = offsetsM.findLast(otherM => otherM < offsetM);
+  const nextM = offsetsM.find(otherM => otherM > offsetM);
+  if (previousM === undefined || nextM === undefined) {
+    return 0;
+  }
+  return getAngleDifferenceDeg(
+    polyline.getBearingDeg(
+      Math.max(previousM, offsetM - DIRECTION_LENGTH_M),
+      offsetM,
+    ),
+    polyline.getBearingDeg(
+      offsetM,
+      Math.min(nextM, offsetM + DIRECTION_LENGTH_M),
+    ),
+  );
+}
+
+export function getManeuver(angleDeg: number): Maneuver {
+  const side = angleDeg > 0 ? 'right' : 'left';
+  const magnitudeDeg = Math.abs(angleDeg);
+  if (magnitudeDeg >= MIN_UTURN_DEG) {
+    return 'uturn';
+  }
+  if (magnitudeDeg >= MIN_TURN_DEG) {
+    return side;
+  }
+  return magnitudeDeg >= MIN_SLIGHT_TURN_DEG ? `slight_${side}` : 'straight';
+}
+
+export function isNearAny(offsetM: number, offsetsM: number[]): boolean {
+  return offsetsM.some(
+    otherM => Math.abs(otherM - offsetM) < MIN_STEP_SPACING_M,
+  );
+}
+
+export function sortOffsets(offsetsM: number[]): number[] {
+  return offsetsM.toSorted((first, second) => first - second);
+}
+
+/** Returns the far curbs, and the vertices that survive simplification and lie in no crossing or near another step. */
+function findCorners(
+  polyline: Polyline,
+  features: Feature[],
+  stepOffsetsM: number[],
+): number[] {
+  const crossings = features.filter(feature => feature.crossing);
+  const cornersM = crossings
+    .map(crossing => crossing.endM)
+    .filter(
+      endM =>
+        !stepOffsetsM.some(
+          offsetM => offsetM >= endM && offsetM - endM < MIN_STEP_SPACING_M,
+        ),
+    );
+  const keptPoints = new Set(simplify(polyline.points, KINK_TOLERANCE_M, true));
+  const candidates = polyline.offsetsM
+    .filter((_, index) => keptPoints.has(polyline.points[index]))
+    .filter(
+      offsetM =>
+        !crossings.some(({startM, endM}) => offsetM > startM && offsetM < endM),
+    )
+    .map(offsetM => ({
+      offsetM,
+      sharpness: Math.abs(
+        getTurnAngleDeg(polyline, [0, offsetM, polyline.lengthM], 1),
+      ),
+    }));
+  for (const {offsetM} of candidates.sort(
+    (first, second) => second.sharpness - first.sharpness,
+  )) {
+    if (!isNearAny(offsetM, stepOffsetsM) && !isNearAny(offsetM, cornersM)) {
+      cornersM.push(offsetM);
+    }
+  }
+  return sortOffsets(cornersM);
+}
+
+/** Returns the offsets of the turns that need a step besides those at `stepOffsetsM`, which include both ends. */
+export function findTurns(
+  polyline: Polyline,
+  features: Feature[],
+  stepOffsetsM: number[],
+): number[] {
+  const cornersM = findCorners(polyline, features, stepOffsetsM);
+  const offsetsM = sortOffsets([...stepOffsetsM, ...cornersM]);
+  const turns: {offsetM: number; maneuver: Maneuver}[] = [];
+  for (const offsetM of cornersM) {
+    const index = offsetsM.indexOf(offsetM);
+    const maneuver = getManeuver(getTurnAngleDeg(polyline, offsetsM, index));
+    const previous = turns.at(-1);
+    if (
+      maneuver.startsWith('slight') &&
+      previous?.maneuver === maneuver &&
+      previous.offsetM === offsetsM[index - 1] &&
+      offsetM - previous.offsetM <= MAX_ROUNDED_CORNER_M
+    ) {
+      previous.offsetM = (previous.offsetM + offsetM) / 2;
+    } else if (maneuver !== 'straight') {
+      turns.push({offsetM, maneuver});
+    }
+  }
+  return turns.map(turn => turn.offsetM);
+}
