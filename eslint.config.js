@@ -52,6 +52,9 @@ const REACT = {
   message: 'This module runs outside React. Use jotai/vanilla for atoms.',
 };
 
+const NEWER_SQL =
+  /\b(DO (UPDATE|NOTHING)|RETURNING|(DROP|RENAME) COLUMN|NULLS (FIRST|LAST)|STRICT|TRUE|FALSE|OVER|(json|JSON)_\w+|IIF|iif|unixepoch)\b/;
+
 function forbidDirectories(...directories) {
   return {
     regex: `^(\\.\\.?/)+(${directories.join('|')})(/|$)`,
@@ -118,6 +121,38 @@ module.exports = defineConfig(
       'jest/no-disabled-tests': 'error',
       'jest/no-focused-tests': 'error',
       'jest/no-identical-title': 'error',
+    },
+  },
+  {
+    // These type-check and work in Node and Chromium. tsconfig's `lib` rejects the other APIs that Hermes lacks.
+    files: ['App.tsx', 'src/**', 'domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {name: 'URL', message: 'React Native implements only part of URL.'},
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          property: 'RelativeTimeFormat',
+          message: 'Hermes lacks it.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/storage/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${NEWER_SQL}], TemplateElement[value.raw=${NEWER_SQL}]`,
+          message: "Android 7's SQLite 3.9 rejects this SQL.",
+        },
+      ],
     },
   },
   restrictImports(
