@@ -20,10 +20,14 @@ export interface GuidanceView {
 /** `null` before Start and after End. After an arrival it stays `arrived` until `GuidanceController.end`. */
 export const guidanceViewAtom = atom<GuidanceView | null>(null);
 
-/** True while guidance needs fixes, also in the background. */
+export const isArrivalSpeakingAtom = atom(false);
+
+/** True while the location watch must run in the background. On iOS it also keeps the process alive for the arrival message. */
 export const isGuidanceRunningAtom = atom(get => {
   const view = get(guidanceViewAtom);
-  return view !== null && view.state !== 'arrived';
+  return (
+    (view !== null && view.state !== 'arrived') || get(isArrivalSpeakingAtom)
+  );
 });
 
 /** The plan of a walk that was running when the process last stopped. */

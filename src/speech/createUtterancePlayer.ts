@@ -28,6 +28,7 @@ export function createUtterancePlayer({
 }: Dependencies): UtterancePlayer {
   let pending: Utterance[] = [];
   let playback: Playback | null = null;
+  const replayedAlerts = new WeakSet<Utterance>();
 
   function playNext(): void {
     while (playback === null && pending.length > 0) {
@@ -50,7 +51,20 @@ export function createUtterancePlayer({
       cancelWatchdog: clock.setTimeout(() => abandon(started), timeoutMs),
     };
     playback = started;
-    engine.speak(text, rate).then(outcome => finish(started, outcome));
+    engine.speak(text, rate).then(outcome => {
+      if (outcome === 'stopped' && playback === started) {
+        replayAlert(started);
+      }
+      finish(started, outcome);
+    });
+  }
+
+  /** TalkBack stops the speech of other apps when it speaks. An alert that it cut off gets one more try. */
+  function replayAlert({utterance}: Playback): void {
+    if (isAlert(utterance) && !replayedAlerts.has(utterance)) {
+      replayedAlerts.add(utterance);
+      pending = [utterance, ...pending];
+    }
   }
 
   function finish(ended: Playback, outcome: UtteranceOutcome): void {

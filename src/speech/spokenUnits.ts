@@ -17,10 +17,10 @@ export function formatSpokenHour(i18n: I18n, hour: number): string {
   return i18n.t('speech:unit.hour', {hour});
 }
 
-/** Returns "9 minutes", rounded up to at least one minute. */
+/** Returns "9 minutes", and never less than one minute. */
 export function formatSpokenDuration(i18n: I18n, durationS: number): string {
   return i18n.t('speech:unit.minutes', {
-    count: Math.max(1, Math.ceil(durationS / 60)),
+    count: Math.max(1, Math.round(durationS / 60)),
   });
 }
 

@@ -24,6 +24,7 @@ export default {
     streetWithSide:
       '차도를 $t(speech:side.{{side}})에 두고 {{streetObject}} 따라가세요.',
     side: '차도를 $t(speech:side.{{side}})에 두고 가세요.',
+    later: '그다음 {{sentence}}',
     shared_street: '차가 함께 다니는 길입니다.',
     underground: '지하 통로입니다. 위치를 놓칠 수 있습니다.',
   },
@@ -36,8 +37,6 @@ export default {
   walk: {
     withHour: '{{hour}}으로 {{distance}} 간 뒤, {{next}}입니다.',
     withoutHour: '{{distance}} 더 간 뒤, {{next}}입니다.',
-    plainWithHour: '{{pointer}}.',
-    plainWithoutHour: '{{pointer}} 더 가세요.',
     wrongWay: '반대로 가고 있습니다. 경로는 뒤쪽입니다.',
   },
   next: {
@@ -98,7 +97,6 @@ export default {
     here: '{{hazard}}, 바로 앞.',
     hereOnSide: '{{hazard}}, 바로 $t(speech:side.{{side}}).',
     sideStreet: '{{distance}} 앞 골목 입구.',
-    withNext: '{{sentence}}, 이어서 {{next}}.',
   },
   detail: {
     audibleSignal: '음향신호기 있음.',
@@ -111,6 +109,9 @@ export default {
     length: '길이 {{distance}}.',
     lengthToIsland: '교통섬까지 {{distance}}.',
     farSideTurn: '건너편에서는 {{bend}}입니다.',
+    laterTurn: '건너편에서 {{distance}} 간 뒤 {{bend}}입니다.',
+    nextHazard: '이어서 {{next}}.',
+    side: '$t(speech:side.{{side}})에 있습니다.',
     stepCount_one: '{{count}}칸.',
     stepCount_other: '{{count}}칸.',
     handrail: '난간 있음.',
@@ -149,10 +150,6 @@ export default {
       '{{topic}} $t(speech:side.{{side}}), {{hour}}, 약 {{distance}}입니다.',
     here: '{{topic}} 바로 근처입니다.',
     entranceUnknown: '입구 정보는 없습니다.',
-    building: '{{building}} 안에 있습니다.',
-    floor: '{{floor}}층입니다.',
-    basement: '지하 {{floor}}층입니다.',
-    underground: '지하에 있습니다.',
     hasSteps: '입구에 계단이나 턱이 있습니다.',
     offerEnd: '길 안내는 여기까지입니다. 마치려면 종료를 누르세요.',
   },

@@ -1,0 +1,132 @@
+import {getNextTarget} from '../route/guidedRoute';
+import type {GuidanceMessage} from './GuidanceMessage';
+import {type GuidanceState, isDirecting} from './GuidanceState';
+import {
+  type Transition,
+  applyChanges,
+  createSpeech,
+  hasMessage,
+} from './Transition';
+import {getCurrentCrosswalk} from './curb';
+import {HAZARD_MARKS_M} from './hazards';
+import {CORNER_RADIUS_M} from './turns';
+
+/** Walked during one message. With a call due sooner, the message would be cut off. */
+const MESSAGE_LENGTH_M = 5;
+/** More than the backward movement that GPS error usually causes. */
+const WRONG_WAY_M = 15;
+
+/** Messages that tell the walker where to go. */
+export const DIRECTION_MESSAGES: GuidanceMessage['type'][] = [
+  'hazard',
+  'turn',
+  'route',
+  'next_instruction',
+  'current_instruction',
+  'repeat',
+  'progress',
+  'wrong_way',
+  'near_destination',
+];
+
+/** Speaks the route's introduction, or the current instruction after a gap in guidance. */
+export function announceBriefing(transition: Transition): Transition {
+  const {dueBriefing, isLocationUncertain, routeState, instruction} =
+    transition.state;
+  if (
+    dueBriefing === null ||
+    isLocationUncertain ||
+    (routeState !== 'active' && routeState !== 'offRoute')
+  ) {
+    return transition;
+  }
+  const isInstructionCalled =
+    hasMessage(transition, ['turn', 'near_destination', 'off_route']) ||
+    (hasMessage(transition, ['hazard']) && instruction.kind === 'hazard');
+  const briefed = applyChanges(transition, {dueBriefing: null});
+  if (dueBriefing !== 'instruction') {
+    return addMessage(briefed, {
+      type: 'route',
+      introduction: dueBriefing,
+      hasInstruction: !isInstructionCalled,
+    });
+  }
+  if (isInstructionCalled) {
+    return briefed;
+  }
+  return addMessage(briefed, {
+    type: hasMessage(transition, ['hazard'])
+      ? 'next_instruction'
+      : 'current_instruction',
+  });
+}
+
+/** Speaks the instruction for each new target, and then progress at the announce interval. */
+export function announceProgress(transition: Transition): Transition {
+  const {state} = transition;
+  if (!isDirecting(state)) {
+    return transition;
+  }
+  const isAnnounced = hasMessage(transition, DIRECTION_MESSAGES);
+  const message = isAnnounced ? null : getDueMessage(state);
+  if (!isAnnounced && message === null) {
+    return transition;
+  }
+  const {instruction, route, offsetM} = state;
+  const recorded = applyChanges(transition, {
+    announcedOffsetM: offsetM,
+    // A hazard or turn call does not say what comes after it.
+    announcedTargetIndex:
+      instruction.kind !== 'turn' && !hasMessage(transition, ['hazard', 'turn'])
+        ? getNextTarget(route, offsetM).index
+        : state.announcedTargetIndex,
+  });
+  return message === null ? recorded : addMessage(recorded, message);
+}
+
+function getDueMessage(state: GuidanceState): GuidanceMessage | null {
+  const {instruction, offsetM, announcedOffsetM, conditions} = state;
+  if (getCurrentCrosswalk(state) !== null || state.motion.stop !== null) {
+    return null;
+  }
+  if (announcedOffsetM - offsetM >= WRONG_WAY_M) {
+    return {type: 'wrong_way'};
+  }
+  const isOnTheWay =
+    instruction.kind === 'walk' ||
+    (instruction.kind === 'hazard' && !instruction.isReached);
+  if (!isOnTheWay || isCallImminent(state)) {
+    return null;
+  }
+  if (
+    instruction.kind === 'walk' &&
+    instruction.nextStep.index > state.announcedTargetIndex
+  ) {
+    return {type: 'next_instruction'};
+  }
+  return offsetM - announcedOffsetM >= conditions.settings.announceEveryM
+    ? {type: 'progress'}
+    : null;
+}
+
+function isCallImminent({route, offsetM}: GuidanceState): boolean {
+  const callOffsets = [
+    ...[...route.turns, route.pathEnd].map(
+      step => step.offsetM - CORNER_RADIUS_M,
+    ),
+    ...route.hazards.flatMap(step =>
+      HAZARD_MARKS_M.map(markM => step.offsetM - markM),
+    ),
+  ];
+  return callOffsets.some(
+    callOffsetM =>
+      callOffsetM > offsetM && callOffsetM - offsetM <= MESSAGE_LENGTH_M,
+  );
+}
+
+function addMessage(
+  transition: Transition,
+  message: GuidanceMessage,
+): Transition {
+  return applyChanges(transition, {}, createSpeech(message));
+}

@@ -1,0 +1,139 @@
+import {
+  type Coordinates,
+  getBearingDeg,
+  getClockHour,
+  getDistanceM,
+} from '@gilnoon/domain';
+
+import type {DestinationPointer} from '../Instruction';
+import {getHazardEndM, getRouteBearingDeg} from '../route/guidedRoute';
+import {getRelativeSide} from '../route/relativeSide';
+import {getCoordinatesAt} from '../route/routeLine';
+import {type GuidanceState, isDirecting, isTracking} from './GuidanceState';
+import {
+  type Transition,
+  applyChanges,
+  createSpeech,
+  createVibration,
+} from './Transition';
+import {getCurrentCrosswalk} from './curb';
+import {CORNER_RADIUS_M} from './turns';
+
+export const ARRIVAL_RADIUS_M = 8;
+/** Covers the rounding of coordinates. */
+const ARRIVAL_TOLERANCE_M = 0.01;
+/** With more of the route left, a fix near the entrance can belong to an earlier leg that passes it. */
+const FINAL_STRETCH_M = 40;
+/** Directing resumes when the walker is this far back from the end of the path. */
+const RETREAT_M = 20;
+/** A walker who stands this long on the final stretch may be at the door with a lagging fix. */
+const STANDING_TIMEOUT_MS = 10_000;
+
+export function getDestinationPointer(
+  state: GuidanceState,
+): DestinationPointer {
+  const {route, offsetM, fix, conditions} = state;
+  const position = fix ?? getCoordinatesAt(route.line, offsetM);
+  const destination = getDestination(state);
+  const bearingDeg = getBearingDeg(position, destination);
+  const {headingDeg} = conditions;
+  return {
+    hour: headingDeg === null ? null : getClockHour(bearingDeg, headingDeg),
+    side: getRelativeSide(
+      bearingDeg,
+      headingDeg ?? getRouteBearingDeg(route, offsetM),
+    ),
+    distanceM: getDistanceM(position, destination),
+  };
+}
+
+export function detectArrival(transition: Transition): Transition {
+  const {state} = transition;
+  const {fix, match, route} = state;
+  if (!isTracking(state) || state.routeState !== 'active' || !fix || !match) {
+    return transition;
+  }
+  const distanceM = getDistanceM(fix, getDestination(state));
+  const isOnEarlierLeg =
+    route.pathEnd.offsetM - state.offsetM > FINAL_STRETCH_M &&
+    state.routeDistanceM < distanceM &&
+    match.distanceM < ARRIVAL_RADIUS_M * 2;
+  if (distanceM > ARRIVAL_RADIUS_M + ARRIVAL_TOLERANCE_M || isOnEarlierLeg) {
+    return transition;
+  }
+  return applyChanges(
+    transition,
+    {routeState: 'arrived'},
+    createSpeech({type: 'arrival'}),
+    createVibration('arrival'),
+  );
+}
+
+/** At the last walkable point, directing stops and the destination is described. */
+export function describeDestination(transition: Transition): Transition {
+  const {state} = transition;
+  if (!isDirecting(state)) {
+    return transition;
+  }
+  const remainingM = state.route.pathEnd.offsetM - state.offsetM;
+  if (state.nearDestination !== null) {
+    return remainingM > RETREAT_M
+      ? applyChanges(transition, {nearDestination: null})
+      : updateDescription(transition, state.nearDestination);
+  }
+  if (remainingM <= CORNER_RADIUS_M && getCurrentCrosswalk(state) === null) {
+    const {distanceM, side} = getDestinationPointer(state);
+    return applyChanges(
+      transition,
+      {nearDestination: {distanceM, isBehind: side === 'behind'}},
+      createSpeech({type: 'near_destination'}),
+    );
+  }
+  return isStandingOnFinalStretch(state) && !state.hasDescribedDestination
+    ? applyChanges(
+        transition,
+        {hasDescribedDestination: true},
+        createSpeech({type: 'destination_direction'}),
+      )
+    : transition;
+}
+
+/** Speaks again when the walker has passed the destination, and at the announce interval. */
+function updateDescription(
+  transition: Transition,
+  described: {distanceM: number; isBehind: boolean},
+): Transition {
+  const {state} = transition;
+  const {distanceM, side} = getDestinationPointer(state);
+  const isBehind = side === 'behind';
+  const isDue =
+    state.motion.stop === null &&
+    ((isBehind && !described.isBehind) ||
+      Math.abs(distanceM - described.distanceM) >=
+        state.conditions.settings.announceEveryM);
+  return isDue
+    ? applyChanges(
+        transition,
+        {nearDestination: {distanceM, isBehind}},
+        createSpeech({type: 'destination_direction'}),
+      )
+    : transition;
+}
+
+/** False before a crosswalk: the walker is waiting, and a straight line to the destination would cross the road. */
+function isStandingOnFinalStretch(state: GuidanceState): boolean {
+  const {route, offsetM, motion, conditions} = state;
+  return (
+    motion.stop !== null &&
+    motion.odometerM > 0 &&
+    conditions.nowMs - motion.stop.timestampMs >= STANDING_TIMEOUT_MS &&
+    route.pathEnd.offsetM - offsetM <= FINAL_STRETCH_M &&
+    !route.hazards.some(
+      step => step.hazard === 'crosswalk' && getHazardEndM(step) > offsetM,
+    )
+  );
+}
+
+function getDestination({plan}: GuidanceState): Coordinates {
+  return plan.entrance ?? plan.place;
+}

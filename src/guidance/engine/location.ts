@@ -1,0 +1,110 @@
+import {FIX_TIMEOUT_MS, isFixUsable} from '@/position/fixQuality';
+import type {LocationFix} from '@/services/sensors';
+
+import {projectOntoLine} from '../route/routeLine';
+import {
+  type RouteMatch,
+  advanceMatch,
+  holdMatch,
+  startMatch,
+} from '../route/routeMatcher';
+import {type GuidanceState, isRunning} from './GuidanceState';
+import {type Transition, applyChanges, createSpeech} from './Transition';
+import {isWaitingAtCurb} from './curb';
+import {advanceMotion} from './motion';
+import {extendTrack} from './walkedTrack';
+
+/** Takes in a fix. One that is old or inaccurate changes nothing but the certainty. */
+export function acceptFix(
+  transition: Transition,
+  fix: LocationFix | null,
+): Transition {
+  const {state} = transition;
+  if (fix === null || !isFixUsable(fix, state.conditions.nowMs)) {
+    return loseLocation(transition);
+  }
+  const recovered = recoverLocation(transition);
+  const motion = advanceMotion(state.motion, fix);
+  return locateOnRoute(applyChanges(recovered, {fix, motion}));
+}
+
+/** Matches the last usable fix to the route and extends the walked track. */
+export function locateOnRoute(transition: Transition): Transition {
+  const {state} = transition;
+  const {fix, route, motion, conditions} = state;
+  if (fix === null) {
+    return transition;
+  }
+  const routeDistanceM = projectOntoLine(route.line, fix).distanceM;
+  const isAwayFromStart =
+    state.plan.hasCustomStart &&
+    state.match === null &&
+    routeDistanceM > conditions.settings.offRouteM;
+  if (isAwayFromStart) {
+    return applyChanges(transition, {routeDistanceM});
+  }
+  const match = getMatch(state, fix);
+  const track = extendTrack(state.track, {
+    lat: fix.lat,
+    lon: fix.lon,
+    routeDistanceM,
+    courseDeg:
+      motion.stop === null ? (fix.courseDeg ?? conditions.headingDeg) : null,
+  });
+  return applyChanges(transition, {
+    match,
+    offsetM: match.offsetM,
+    routeDistanceM,
+    track,
+    // A walker who reaches a custom start has not heard the road's name yet.
+    dueBriefing: state.dueBriefing ?? (state.match === null ? 'started' : null),
+  });
+}
+
+export function getFixDeadlineMs(state: GuidanceState): number | null {
+  return isRunning(state) && state.fix !== null && !state.isLocationUncertain
+    ? state.fix.timestampMs + FIX_TIMEOUT_MS
+    : null;
+}
+
+export function checkFixTimeout(transition: Transition): Transition {
+  const {state} = transition;
+  const deadlineMs = getFixDeadlineMs(state);
+  return deadlineMs !== null && state.conditions.nowMs >= deadlineMs
+    ? loseLocation(transition)
+    : transition;
+}
+
+function getMatch(state: GuidanceState, fix: LocationFix): RouteMatch {
+  const {line} = state.route;
+  if (state.match === null) {
+    return startMatch(line, fix, state.offsetM);
+  }
+  return isWaitingAtCurb(state, fix)
+    ? holdMatch(line, state.match, fix)
+    : advanceMatch(line, state.match, fix);
+}
+
+function loseLocation(transition: Transition): Transition {
+  const {isLocationUncertain, routeState} = transition.state;
+  const changes = {isLocationUncertain: true, offRouteFixCount: 0};
+  return isLocationUncertain || routeState === 'paused'
+    ? applyChanges(transition, changes)
+    : applyChanges(
+        transition,
+        changes,
+        createSpeech({type: 'location_uncertain'}),
+      );
+}
+
+function recoverLocation(transition: Transition): Transition {
+  const {isLocationUncertain, routeState, dueBriefing} = transition.state;
+  if (!isLocationUncertain || routeState === 'paused') {
+    return applyChanges(transition, {isLocationUncertain: false});
+  }
+  return applyChanges(
+    transition,
+    {isLocationUncertain: false, dueBriefing: dueBriefing ?? 'instruction'},
+    createSpeech({type: 'location_recovered'}),
+  );
+}

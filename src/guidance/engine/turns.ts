@@ -1,0 +1,68 @@
+import type {Step} from '@gilnoon/domain';
+
+import {getNextTarget} from '../route/guidedRoute';
+import {type GuidanceState, isDirecting} from './GuidanceState';
+import {
+  type Transition,
+  applyChanges,
+  createSpeech,
+  createVibration,
+} from './Transition';
+import {getCurrentCrosswalk} from './curb';
+
+/** People turn as soon as they hear it, so an earlier "turn now" sends them into the road. */
+export const CORNER_RADIUS_M = 3;
+/** A turn is still called when the match has jumped past the corner by up to this distance. */
+const LATE_TURN_M = 10;
+/** A walker who has gone back this far before a called turn hears it again. */
+const RETREAT_M = 15;
+
+export function isTurnPassed(state: GuidanceState, turn: Step): boolean {
+  const nextTargetM = getNextTarget(state.route, turn.offsetM).offsetM;
+  return (
+    state.offsetM > Math.min(turn.offsetM + LATE_TURN_M, nextTargetM) ||
+    turn.index < state.passedCrossingIndex
+  );
+}
+
+/** Returns the turn whose corner the walker is at; of two, the later one. */
+export function getCurrentTurn({route, offsetM}: GuidanceState): Step | null {
+  return (
+    route.turns
+      .filter(turn => Math.abs(turn.offsetM - offsetM) <= CORNER_RADIUS_M)
+      .pop() ?? null
+  );
+}
+
+export function callTurn(transition: Transition): Transition {
+  const {state} = transition;
+  if (!isDirecting(state) || getCurrentCrosswalk(state) !== null) {
+    return transition;
+  }
+  const calledTurn: Step | undefined = state.route.steps[state.calledTurnIndex];
+  if (calledTurn && calledTurn.offsetM - state.offsetM > RETREAT_M) {
+    const passedTurns = state.route.turns.filter(
+      ({offsetM}) => offsetM <= state.offsetM,
+    );
+    return applyChanges(transition, {
+      calledTurnIndex: passedTurns.pop()?.index ?? -1,
+    });
+  }
+  const step = state.route.turns.find(
+    turn =>
+      turn.index > state.calledTurnIndex &&
+      turn.offsetM - state.offsetM <= CORNER_RADIUS_M &&
+      !isTurnPassed(state, turn),
+  );
+  if (step === undefined) {
+    return transition;
+  }
+  return applyChanges(
+    transition,
+    {calledTurnIndex: step.index},
+    createSpeech({type: 'turn', step}),
+    createVibration(
+      step.maneuver.endsWith('left') ? 'turn_left' : 'turn_right',
+    ),
+  );
+}

@@ -1,0 +1,214 @@
+import type {i18n as I18n} from 'i18next';
+
+import type {HazardCall} from '@/guidance/engine/GuidanceMessage';
+import {type GuidanceState, isDirecting} from '@/guidance/engine/GuidanceState';
+import {isHazardPassed} from '@/guidance/engine/hazards';
+import {getHazardInstruction} from '@/guidance/engine/instruction';
+import {CORNER_RADIUS_M} from '@/guidance/engine/turns';
+import {getHazardEndM, getNextTarget} from '@/guidance/route/guidedRoute';
+import type {Crossing, Stairs, Step} from '@gilnoon/domain';
+
+import {
+  formatSpokenDistance,
+  formatSpokenHour,
+  formatSpokenPointer,
+} from '../spokenUnits';
+import {joinSentences} from './joinSentences';
+import {getBend, getHazardName, getTargetName} from './stepNames';
+
+/** What follows a hazard within this distance is named in the hazard's 10 m call. */
+const FOLLOWING_STEP_M = 10;
+
+/** A crossing is described and never commanded: no phrase here is an imperative to cross or to turn. */
+export function composeHazardCalls(
+  i18n: I18n,
+  state: GuidanceState,
+  calls: HazardCall[],
+): string {
+  return joinSentences(
+    ...calls
+      .filter(({step}) => !isHazardPassed(state, step))
+      .map(({step, markM, isFirst}) =>
+        joinSentences(
+          composeHazardPosition(i18n, state, step),
+          isFirst && composeProperties(i18n, step),
+          markM === 10 && composeExtent(i18n, state, step),
+        ),
+      ),
+  );
+}
+
+/** Returns everything that is known of the hazard. */
+export function composeHazardInFull(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): string {
+  return joinSentences(
+    composeHazardCalls(i18n, state, [{step, markM: 10, isFirst: true}]),
+    step.crossing?.hasTactilePaving === true &&
+      i18n.t('speech:detail.tactilePaving'),
+  );
+}
+
+export function composeSideStreet(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): string {
+  const {side, isReached, distanceM} = getHazardInstruction(state, step);
+  return joinSentences(
+    side === 'ahead' && !isReached
+      ? i18n.t('speech:hazard.sideStreet', {
+          distance: formatSpokenDistance(i18n, distanceM),
+        })
+      : composeHazardPosition(i18n, state, step),
+    i18n.t('speech:detail.traffic'),
+  );
+}
+
+export function composeHazardPosition(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): string {
+  const {hour, side, isReached} = getHazardInstruction(state, step);
+  const distanceM = step.offsetM - state.offsetM;
+  const values = {
+    hazard: getHazardName(i18n, step),
+    distance: formatSpokenDistance(i18n, distanceM),
+    side,
+  };
+  if (!isDirecting(state)) {
+    return i18n.t('speech:hazard.onRoute', values);
+  }
+  if (isReached) {
+    return hour === null
+      ? i18n.t(
+          `speech:hazard.${side === 'ahead' ? 'here' : 'hereOnSide'}`,
+          values,
+        )
+      : i18n.t('speech:hazard.hereAtHour', {
+          ...values,
+          hour: formatSpokenHour(i18n, hour),
+        });
+  }
+  const earlierStep = getEarlierStep(state, step);
+  if (earlierStep !== null) {
+    const bend = earlierStep.hazard === 'none' ? getBend(earlierStep) : null;
+    return joinSentences(
+      bend === null
+        ? i18n.t('speech:hazard.afterHazard', values)
+        : i18n.t('speech:hazard.afterTurn', {
+            ...values,
+            bend: i18n.t(`speech:bend.${bend}`),
+          }),
+      side !== 'ahead' &&
+        state.calledHazards[step.index]?.markM === 10 &&
+        i18n.t('speech:detail.side', values),
+    );
+  }
+  // A side is relative to the route, so it would mislead a walker who faces another way.
+  const isFacingAlong = hour === null || [11, 12, 1].includes(hour);
+  if (side !== 'ahead' && isFacingAlong) {
+    return i18n.t('speech:hazard.onSide', values);
+  }
+  return hour === null
+    ? i18n.t('speech:hazard.ahead', values)
+    : i18n.t('speech:hazard.atHour', {
+        ...values,
+        pointer: formatSpokenPointer(i18n, {hour, distanceM}),
+      });
+}
+
+/** Returns the hazard, or else the turn, that the walker reaches before `step`. */
+function getEarlierStep(
+  {route, offsetM}: GuidanceState,
+  step: Step,
+): Step | null {
+  const earlierSteps = route.targets.filter(
+    target => target.offsetM > offsetM && target.index < step.index,
+  );
+  return (
+    earlierSteps.find(({hazard}) => hazard !== 'none') ??
+    earlierSteps[0] ??
+    null
+  );
+}
+
+/** The first call says what kind of crossing or stairs it is. */
+function composeProperties(i18n: I18n, step: Step): string | null {
+  if (step.hazard === 'crosswalk') {
+    return i18n.t(`speech:detail.${getSignalKey(step.crossing)}`);
+  }
+  return step.stairs && composeHandrail(i18n, step.stairs);
+}
+
+function getSignalKey(
+  crossing: Crossing | null,
+):
+  | 'audibleSignal'
+  | 'silentSignal'
+  | 'signal'
+  | 'noSignal'
+  | 'signalUnknown'
+  | 'traffic' {
+  if (crossing?.hasAudibleSignal) {
+    return 'audibleSignal';
+  }
+  if (crossing?.hasSignal) {
+    return crossing.hasAudibleSignal === false ? 'silentSignal' : 'signal';
+  }
+  if (crossing?.kind === 'unmarked') {
+    return 'traffic';
+  }
+  return crossing?.hasSignal === false ? 'noSignal' : 'signalUnknown';
+}
+
+function composeHandrail(i18n: I18n, {hasHandrail}: Stairs): string | null {
+  return hasHandrail === null
+    ? null
+    : i18n.t(`speech:detail.${hasHandrail ? 'handrail' : 'noHandrail'}`);
+}
+
+/** The 10 m call gives the length and previews what follows, because the walker's ears stay free at the curb. */
+function composeExtent(i18n: I18n, state: GuidanceState, step: Step): string {
+  const {crossing, stairs} = step;
+  const stepCount = stairs?.stepCount ?? null;
+  return joinSentences(
+    crossing !== null &&
+      i18n.t(
+        `speech:detail.${crossing.endsOnIsland ? 'lengthToIsland' : 'length'}`,
+        {distance: formatSpokenDistance(i18n, crossing.lengthM)},
+      ),
+    stepCount !== null && i18n.t('speech:detail.stepCount', {count: stepCount}),
+    composeFollowingStep(i18n, state, step),
+  );
+}
+
+function composeFollowingStep(
+  i18n: I18n,
+  {route}: GuidanceState,
+  step: Step,
+): string | null {
+  const next = getNextTarget(route, step.offsetM);
+  const gapM = next.offsetM - getHazardEndM(step);
+  if (gapM > FOLLOWING_STEP_M || next === route.pathEnd) {
+    return null;
+  }
+  if (next.hazard !== 'none') {
+    return i18n.t('speech:detail.nextHazard', {
+      next: getTargetName(i18n, route, next),
+    });
+  }
+  const bend = getBend(next);
+  return step.hazard === 'crosswalk' && bend !== null
+    ? i18n.t(
+        `speech:detail.${gapM <= CORNER_RADIUS_M ? 'farSideTurn' : 'laterTurn'}`,
+        {
+          bend: i18n.t(`speech:bend.${bend}`),
+          distance: formatSpokenDistance(i18n, gapM),
+        },
+      )
+    : null;
+}

@@ -1,0 +1,3 @@
+export function joinSentences(...sentences: (string | null | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

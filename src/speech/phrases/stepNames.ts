@@ -1,0 +1,49 @@
+import type {i18n as I18n} from 'i18next';
+
+import type {GuidedRoute} from '@/guidance/route/guidedRoute';
+import type {Maneuver, Step} from '@gilnoon/domain';
+
+export type Bend = Exclude<Maneuver, 'straight' | 'arrive'>;
+
+type HazardKind =
+  | 'crosswalk'
+  | 'unmarked'
+  | 'side_street'
+  | 'stairs'
+  | 'escalator'
+  | 'elevator'
+  | 'ramp';
+
+export function getBend({maneuver}: Step): Bend | null {
+  return maneuver === 'straight' || maneuver === 'arrive' ? null : maneuver;
+}
+
+function getHazardKind({hazard, crossing, stairs}: Step): HazardKind | null {
+  if (crossing !== null && crossing.kind !== 'marked') {
+    return crossing.kind;
+  }
+  if (stairs?.isEscalator) {
+    return 'escalator';
+  }
+  return hazard === 'none' ? null : hazard;
+}
+
+/** Returns the words that open a hazard call, such as "Stairs going down". */
+export function getHazardName(i18n: I18n, step: Step): string {
+  const kind = getHazardKind(step) ?? 'side_street';
+  const direction = step.stairs?.direction;
+  return (kind === 'stairs' || kind === 'escalator') && direction
+    ? i18n.t(`speech:hazardName.${kind}_${direction}`)
+    : i18n.t(`speech:hazardName.${kind}`);
+}
+
+/** Returns the words that follow "then", such as "turn right" or "a crosswalk". */
+export function getTargetName(
+  i18n: I18n,
+  route: GuidedRoute,
+  step: Step,
+): string {
+  const name =
+    step === route.pathEnd ? null : (getHazardKind(step) ?? getBend(step));
+  return i18n.t(`speech:next.${name ?? 'destination'}`);
+}
