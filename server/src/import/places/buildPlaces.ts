@@ -1,0 +1,207 @@
+import type {Coordinates, LocalizedText} from '@gilnoon/domain';
+
+import type {StoredEntrance} from '../../places/StoredEntrance';
+import {toSearchKey} from '../../text/searchKey';
+import type {EntranceRow} from '../openData/entrances';
+import type {ImportedPlace} from './ImportedPlace';
+import {readAddress} from './address';
+import {isBuilding} from './classifyTags';
+import {assignDoors, MAX_SURVEYED_DOOR_OFFSET_M, toSurveyedDoor} from './doors';
+import {UNDERGROUND_MALL_NAME} from './floor';
+import {
+  createSpatialSearch,
+  selectNearest,
+  type SpatialSearch,
+} from './geometry';
+import {mergeDuplicates} from './mergeDuplicates';
+import type {OsmFeature} from './osmFeatures';
+import {
+  containsPosition,
+  isOutline,
+  type Outline,
+  selectSmallest,
+} from './outlines';
+import {readName} from './placeNames';
+import {BLOCK_NAME, toOsmPlace} from './toOsmPlace';
+
+export interface PlaceSources {
+  features: OsmFeature[];
+  openDataPlaces: ImportedPlace[];
+  surveyedRows: EntranceRow[];
+  searchStationEntrances: SpatialSearch<StoredEntrance>;
+}
+
+const MAX_MALL_EXIT_DISTANCE_M = 200;
+const MAX_UNLABELLED_EXIT_DISTANCE_M = 100;
+const MAX_EXIT_COUNT = 3;
+const STATION_TOILET_NAME = /역( ?\(.*\)| ?\d호선)? 화장실$/;
+
+/** Builds every place but the stations from the sources of one region. */
+export function buildPlaces({
+  features,
+  openDataPlaces,
+  surveyedRows,
+  searchStationEntrances,
+}: PlaceSources): ImportedPlace[] {
+  const outlines = features.filter(isOutline);
+  const searchBuildings = createSpatialSearch(
+    outlines.filter(({tags}) => isBuilding(tags)),
+  );
+  const searchSites = createSpatialSearch(
+    outlines.filter(({tags}) => !isBuilding(tags) && 'name' in tags),
+  );
+  const doorNodes = features.filter(
+    ({id, tags}) => id.startsWith('n') && 'entrance' in tags,
+  );
+  const doorsByOutlineId = assignDoors(
+    doorNodes,
+    surveyedRows,
+    createSpatialSearch(outlines),
+  );
+
+  function addSurroundings(place: ImportedPlace): ImportedPlace {
+    if (place.category === 'bus_stop') {
+      return place;
+    }
+    const building = place.bounds
+      ? undefined
+      : findContainer(searchBuildings, place);
+    const exits = findStationExits(place, building, searchStationEntrances);
+    if (exits.length > 0) {
+      return {...place, entrances: exits};
+    }
+    const entrances = doorsByOutlineId.get(building?.id ?? place.id) ?? [];
+    return {
+      ...(building ? inheritFromBuilding(place, building) : place),
+      entrances,
+    };
+  }
+
+  const osmPlaces = features
+    .filter(
+      ({tags}) => !('entrance' in tags) || 'shop' in tags || 'amenity' in tags,
+    )
+    .flatMap(
+      feature =>
+        toOsmPlace(feature, block => findContainer(searchSites, block)) ?? [],
+    );
+  const places = mergeDuplicates(
+    [...osmPlaces, ...openDataPlaces].map(addSurroundings),
+  );
+  attachLoneDoors(places, surveyedRows);
+  return places.map(omitRepeatedBuildingName);
+}
+
+function findContainer(
+  search: SpatialSearch<Outline>,
+  {lat, lon}: Coordinates,
+): Outline | undefined {
+  return selectSmallest(
+    search({lat, lon}, 0).filter(outline =>
+      containsPosition(outline, {lat, lon}),
+    ),
+  );
+}
+
+function inheritFromBuilding(
+  place: ImportedPlace,
+  building: Outline,
+): ImportedPlace {
+  const address = readAddress(building.tags);
+  return {
+    ...place,
+    address: place.address ?? address,
+    isAddressSearchable:
+      place.isAddressSearchable &&
+      place.address !== null &&
+      place.address.key !== address?.key,
+    buildingName: place.buildingName ?? readBuildingName(building),
+  };
+}
+
+function readBuildingName({tags}: Outline): LocalizedText | null {
+  const name = readName(tags);
+  // A building that is tagged as one shop has that shop's name, not its own.
+  const isOneBusiness =
+    ('shop' in tags && !['mall', 'department_store'].includes(tags.shop)) ||
+    ['restaurant', 'cafe', 'fast_food', 'bank'].includes(tags.amenity);
+  return name && !isOneBusiness && !BLOCK_NAME.test(name.ko) ? name : null;
+}
+
+/** A place in a station or an underground mall is entered through the nearest exits, and the nearest elevator. */
+function findStationExits(
+  place: ImportedPlace,
+  building: Outline | undefined,
+  searchStationEntrances: SpatialSearch<StoredEntrance>,
+): StoredEntrance[] {
+  const isToilet = place.category === 'toilet';
+  const isLabelled =
+    (place.isUnderground &&
+      UNDERGROUND_MALL_NAME.test(
+        `${place.name.ko} ${place.buildingName?.ko}`,
+      )) ||
+    place.address?.isUnderground ||
+    (isToilet && STATION_TOILET_NAME.test(place.name.ko));
+  const isBelowStreet =
+    isToilet &&
+    place.source === 'osm' &&
+    place.isUnderground &&
+    !building &&
+    !place.bounds;
+  if (!isLabelled && !isBelowStreet) {
+    return [];
+  }
+  const maxDistanceM = isLabelled
+    ? MAX_MALL_EXIT_DISTANCE_M
+    : MAX_UNLABELLED_EXIT_DISTANCE_M;
+  const entrances = selectNearest(
+    searchStationEntrances(place, maxDistanceM),
+    place,
+    maxDistanceM,
+  );
+  return [
+    ...entrances
+      .filter(({kind}) => kind === 'subway_exit')
+      .slice(0, MAX_EXIT_COUNT),
+    ...entrances.filter(({kind}) => kind === 'elevator').slice(0, 1),
+  ];
+}
+
+/** A surveyed door with no outline nearby belongs to the nearest place, whose building is not mapped. */
+function attachLoneDoors(
+  places: ImportedPlace[],
+  surveyedRows: EntranceRow[],
+): void {
+  if (surveyedRows.length === 0) {
+    return;
+  }
+  const attachedIds = new Set(
+    places.flatMap(({entrances}) => entrances.map(({id}) => id)),
+  );
+  const searchPlaces = createSpatialSearch(
+    places.filter(({category}) => category !== 'bus_stop'),
+  );
+  const maxDistanceM = 2 * MAX_SURVEYED_DOOR_OFFSET_M;
+  for (const door of surveyedRows
+    .map(toSurveyedDoor)
+    .filter(({id}) => !attachedIds.has(id))) {
+    const [place] = selectNearest(
+      searchPlaces(door, maxDistanceM),
+      door,
+      maxDistanceM,
+    );
+    if (place) {
+      place.entrances = [
+        ...place.entrances.filter(({id}) => id !== door.id),
+        door,
+      ];
+    }
+  }
+}
+
+function omitRepeatedBuildingName(place: ImportedPlace): ImportedPlace {
+  const isRepeated =
+    place.buildingName &&
+    toSearchKey(place.name.ko).includes(toSearchKey(place.buildingName.ko));
+  return isRepeated ? {...place, buildingName: null} : place;
+}

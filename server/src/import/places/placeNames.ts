@@ -1,0 +1,145 @@
+import type {LocalizedText} from '@gilnoon/domain';
+
+import {toSearchKey} from '../../text/searchKey';
+import {hasHangul, toEnglishName} from '../../text/toEnglishName';
+import type {OsmTags} from '../osm/OsmElement';
+import type {ImportedPlace} from './ImportedPlace';
+import {matchBrand} from './brands';
+import {COMMUNITY_CENTER_TITLES} from './keywords';
+
+export type PlaceNames = Pick<
+  ImportedPlace,
+  'name' | 'baseNameKey' | 'branchKey' | 'aliases'
+>;
+
+const ALIAS_KEYS = [
+  'name',
+  'alt_name',
+  'alt_name:ko',
+  'alt_name:en',
+  'short_name',
+  'loc_name',
+  'official_name',
+];
+const BRAND_KEYS = ['brand', 'brand:ko', 'brand:en'];
+/** "마데라(Madera)": a Korean name followed by its Latin form. */
+const BILINGUAL_NAME = /^(.*[가-힣].*?) ?\(([A-Za-z][^가-힣()]{3,})\)$/;
+const BRANCH_NAME = /^(.+) (\S+점)$/;
+/** Nouns that end in 점 without naming a branch. */
+const SHOP_NOUN =
+  /(전문|백화|편의|음식|대리|정육|안경|제과|문구|철물|할인|면세|주|서|반|매|상)점$/;
+const COMMUNITY_CENTER_NAME = /^(.+[동읍면]) ?(?:주민|행정복지) ?센터$/;
+
+export function cleanText(text: string | undefined): string {
+  return (text ?? '')
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function localizeName(name: string): LocalizedText {
+  return {ko: name, en: toEnglishName(name)};
+}
+
+/** Returns the display name in `tags`, without a branch. */
+export function readName(tags: OsmTags): LocalizedText | null {
+  const text = cleanText(
+    hasHangul(tags.name ?? '') ? tags.name : (tags['name:ko'] ?? tags.name),
+  );
+  if (!text) {
+    return null;
+  }
+  const [, korean = text, latin] = BILINGUAL_NAME.exec(text) ?? [];
+  return {
+    ko: korean,
+    en: toEnglishName(cleanText(tags['name:en']) || latin || korean),
+  };
+}
+
+/** Returns the names of a shop, building or site, or null if it has none. */
+export function readPlaceNames(tags: OsmTags): PlaceNames | null {
+  const taggedName =
+    readName(tags) ??
+    readName({
+      name: tags['brand:ko'] ?? tags.brand,
+      'name:en': tags['brand:en'],
+    });
+  if (!taggedName) {
+    return null;
+  }
+  const korean = appendBranch(taggedName.ko, cleanText(tags.branch));
+  const aliases = [
+    ...[...ALIAS_KEYS, ...BRAND_KEYS].flatMap(
+      key => tags[key]?.split(';') ?? [],
+    ),
+    taggedName.ko,
+    taggedName.en,
+    ...getEverydayNames(korean),
+  ];
+
+  const chain = matchBrand(korean);
+  if (chain) {
+    const branch = chain.branchWords.join(' ');
+    return {
+      name: {ko: korean, en: appendEnglishBranch(chain.brand[1], branch)},
+      baseNameKey: toSearchKey(chain.brand[0]),
+      branchKey: toBranchKey(branch),
+      aliases: [
+        ...aliases,
+        ...chain.brand,
+        ...chain.brand.filter(hasHangul).map(spelling => spelling + branch),
+      ],
+    };
+  }
+  const [, baseName = korean, branch = ''] =
+    (!SHOP_NOUN.test(korean) && BRANCH_NAME.exec(korean)) || [];
+  const englishBase =
+    'name:en' in tags ? taggedName.en : toEnglishName(baseName);
+  const isBranchInEnglish = 'name:en' in tags && korean === taggedName.ko;
+  return {
+    name: {
+      ko: korean,
+      en:
+        branch && !isBranchInEnglish
+          ? appendEnglishBranch(englishBase, branch)
+          : taggedName.en,
+    },
+    baseNameKey: toSearchKey(baseName),
+    branchKey: toBranchKey(branch),
+    aliases: [...aliases, baseName],
+  };
+}
+
+function appendBranch(name: string, branch: string): string {
+  return toSearchKey(name).includes(toBranchKey(branch))
+    ? name
+    : `${name} ${branch}`;
+}
+
+function appendEnglishBranch(name: string, branch: string): string {
+  return `${name} ${toEnglishName(removeBranchSuffix(branch))}`.trim();
+}
+
+function toBranchKey(branch: string): string {
+  return toSearchKey(removeBranchSuffix(branch));
+}
+
+function removeBranchSuffix(branch: string): string {
+  return branch.replace(/(지점|호점|(?<!본)점)$/, '');
+}
+
+/** Returns what people say for a long official name: 역삼초 for 서울역삼초등학교. */
+function getEverydayNames(name: string): string[] {
+  const neighborhood = COMMUNITY_CENTER_NAME.exec(name)?.[1];
+  if (neighborhood) {
+    return COMMUNITY_CENTER_TITLES.map(title => neighborhood + title);
+  }
+  if (!name.endsWith('학교')) {
+    return [];
+  }
+  const schoolName = name.replace(/^서울(?=.{2,}초등학교$)/, '');
+  return [
+    schoolName,
+    schoolName.replace(/여자(?=[중고대])/, '여').replace(/등?학교$/, ''),
+  ];
+}

@@ -1,0 +1,168 @@
+import {
+  type Coordinates,
+  getBearingDeg,
+  getDistanceM,
+  type LocalizedText,
+} from '@gilnoon/domain';
+
+import type {StoredEntrance} from '../../places/StoredEntrance';
+import type {ElevatorRow} from '../openData/elevators';
+import type {OsmTags} from '../osm/OsmElement';
+import {createPositionId} from './ImportedPlace';
+import {isPublicEntrance, readStepFree} from './doors';
+import {selectNearest, toCompassSide} from './geometry';
+import type {StationFeature} from './osmFeatures';
+import {cleanText, localizeName} from './placeNames';
+import {toStationStem} from './stationNames';
+
+/** An exit or elevator that is not yet assigned to a station. */
+export interface StationAccess extends Coordinates {
+  id: string;
+  kind: 'subway_exit' | 'elevator';
+  /** "10" or "9-1". */
+  exitNumber: string | null;
+  description: LocalizedText | null;
+  stepFree: boolean | null;
+  /** The station names that its source mentions. */
+  stationStems: string[];
+  /** True when its source does not say that it serves a station, so that only a name can assign it. */
+  needsStationName: boolean;
+}
+
+const MAX_SAME_ELEVATOR_DISTANCE_M = 10;
+const MAX_ELEVATOR_EXIT_DISTANCE_M = 80;
+
+export function readMappedAccess({
+  id,
+  lat,
+  lon,
+  tags,
+  stopAreaNames,
+}: StationFeature): StationAccess | null {
+  const texts = [tags.ref, tags.name, tags.description].map(cleanText);
+  if (
+    !isPublicEntrance(tags) ||
+    texts.some(text => /공사 ?중|폐쇄/.test(text))
+  ) {
+    return null;
+  }
+  const isExit = 'railway' in tags;
+  const isElevator =
+    tags.highway === 'elevator' || texts.some(text => /엘리베이터$/.test(text));
+  // An elevator that only links the concourse to a platform is not an entrance.
+  if (!isExit && !reachesStreet(tags)) {
+    return null;
+  }
+  return {
+    id,
+    lat,
+    lon,
+    kind: isElevator ? 'elevator' : 'subway_exit',
+    exitNumber: isElevator ? null : readExitNumber(texts),
+    description: isElevator ? null : readExitRemark(tags),
+    stepFree: isElevator ? true : readStepFree(tags),
+    stationStems: [...stopAreaNames, ...texts].map(toStationStem),
+    needsStationName: !isExit,
+  };
+}
+
+export function toElevatorAccess(row: ElevatorRow): StationAccess {
+  return {
+    id: createPositionId('elevator', row),
+    lat: row.lat,
+    lon: row.lon,
+    kind: 'elevator',
+    exitNumber: null,
+    description: null,
+    stepFree: true,
+    stationStems: row.stationName ? [toStationStem(row.stationName)] : [],
+    needsStationName: false,
+  };
+}
+
+/** Returns the exits in numerical order, then the elevators, each labelled by its nearest exit. */
+export function toStationEntrances(
+  center: Coordinates,
+  accesses: StationAccess[],
+): StoredEntrance[] {
+  const exits = accesses
+    .filter(({kind}) => kind === 'subway_exit')
+    .sort((first, second) =>
+      (first.exitNumber ?? 'x').localeCompare(second.exitNumber ?? 'x', 'en', {
+        numeric: true,
+      }),
+    );
+  const numberedExits = exits.filter(({exitNumber}) => exitNumber);
+  const elevators = accesses
+    .filter(({kind}) => kind === 'elevator')
+    .filter((elevator, index, all) =>
+      all
+        .slice(0, index)
+        .every(
+          other => getDistanceM(other, elevator) > MAX_SAME_ELEVATOR_DISTANCE_M,
+        ),
+    );
+
+  return [...exits, ...elevators].map(access => ({
+    id: access.id,
+    lat: access.lat,
+    lon: access.lon,
+    kind: access.kind,
+    label:
+      access.kind === 'elevator'
+        ? getElevatorLabel(access, numberedExits)
+        : getExitLabel(access),
+    description: access.description,
+    stepFree: access.stepFree,
+    side: toCompassSide(getBearingDeg(center, access)),
+  }));
+}
+
+function getExitLabel({exitNumber}: StationAccess): LocalizedText {
+  return exitNumber
+    ? {ko: `${exitNumber}번 출구`, en: `Exit ${exitNumber}`}
+    : {ko: '출입구', en: 'Entrance'};
+}
+
+function getElevatorLabel(
+  elevator: StationAccess,
+  numberedExits: StationAccess[],
+): LocalizedText {
+  const [exit] = selectNearest(
+    numberedExits,
+    elevator,
+    MAX_ELEVATOR_EXIT_DISTANCE_M,
+  );
+  return exit
+    ? {
+        ko: `${exit.exitNumber}번 출구 쪽 엘리베이터`,
+        en: `Elevator near Exit ${exit.exitNumber}`,
+      }
+    : {ko: '엘리베이터', en: 'Elevator'};
+}
+
+function readExitNumber([ref, ...texts]: string[]): string | null {
+  if (/^\d+(-\d+)?$/.test(ref)) {
+    return ref;
+  }
+  // A number in parentheses belongs to an adjoining mall.
+  const text = [ref, ...texts].join(' ').replace(/\(.*?\)/g, '');
+  return /(\d+(?:-\d+)?) ?번? ?출입?구/.exec(text)?.[1] ?? null;
+}
+
+/** Most descriptions repeat the station and number. Returns what one adds: "공항철도역" of "서울역 1번출구 (공항철도역)". */
+function readExitRemark(tags: OsmTags): LocalizedText | null {
+  const description = cleanText(tags.description).split(';')[0];
+  const remark = description
+    .replace(/^(\S+역 ?)?([\d-]+ ?번? ?출입?구)?|^\S+ [\d-]+ ?번? ?출입?구/, '')
+    .replace(/^ ?\((.*)\)$/, '$1')
+    .trim();
+  const isRepetition =
+    /^[^(]*[\d-]+ ?번? ?출입?구$/.test(description) ||
+    !/[가-힣]/.test(description);
+  return remark && !isRepetition ? localizeName(remark) : null;
+}
+
+function reachesStreet({level}: OsmTags): boolean {
+  return level === undefined || /(?<![-\d])[01]\b|\d-[01]\b/.test(level);
+}

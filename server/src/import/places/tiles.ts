@@ -1,0 +1,44 @@
+import type {Coordinates} from '@gilnoon/domain';
+
+import type {Bounds} from './geometry';
+
+/** Places are built one tile at a time, which bounds memory. The densest tile of Seoul has about 50,000 features. */
+export const TILE_SIZE_DEG = 0.1;
+/** About 260 m: duplicates and buildings across a tile's border are in view. */
+const TILE_MARGIN_DEG = 0.003;
+
+export interface Tile {
+  row: number;
+  column: number;
+}
+
+export function getTile({lat, lon}: Coordinates): Tile {
+  return {
+    row: Math.floor(lat / TILE_SIZE_DEG),
+    column: Math.floor(lon / TILE_SIZE_DEG),
+  };
+}
+
+export function isInTile(position: Coordinates, tile: Tile): boolean {
+  const {row, column} = getTile(position);
+  return row === tile.row && column === tile.column;
+}
+
+export function getPaddedBounds({row, column}: Tile): Bounds {
+  return [
+    column * TILE_SIZE_DEG - TILE_MARGIN_DEG,
+    row * TILE_SIZE_DEG - TILE_MARGIN_DEG,
+    (column + 1) * TILE_SIZE_DEG + TILE_MARGIN_DEG,
+    (row + 1) * TILE_SIZE_DEG + TILE_MARGIN_DEG,
+  ];
+}
+
+/** Returns the distinct tiles, south to north. */
+export function sortDistinctTiles(tiles: Tile[]): Tile[] {
+  const tilesByKey = new Map(
+    tiles.map(tile => [`${tile.row}/${tile.column}`, tile]),
+  );
+  return [...tilesByKey.values()].sort(
+    (first, second) => first.row - second.row || first.column - second.column,
+  );
+}

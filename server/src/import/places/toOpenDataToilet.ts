@@ -1,0 +1,75 @@
+import type {LocalizedText} from '@gilnoon/domain';
+
+import {toSearchKey} from '../../text/searchKey';
+import type {ToiletRow} from '../openData/toilets';
+import {
+  createPlace,
+  createPositionId,
+  type ImportedPlace,
+} from './ImportedPlace';
+import {parseAddress} from './address';
+import {FLOOR_TEXT, parseFloor, UNDERGROUND_MALL_NAME} from './floor';
+import {CATEGORY_KEYWORDS} from './keywords';
+import {localizeName} from './placeNames';
+
+export const UNNAMED_TOILET: LocalizedText = {ko: '화장실', en: 'Toilet'};
+/** Lower than the site that it is named after. */
+export const TOILET_PROMINENCE = -1;
+
+const TOILET_WORD = /(민간 ?)?(공중|개방|공공)? ?화장실/g;
+
+export function toOpenDataToilet(row: ToiletRow): ImportedPlace {
+  const siteName = toSiteName(row.siteName);
+  const floor = parseFloor(row.siteName);
+  const address = parseAddress(row.address ?? '');
+  const isInUndergroundMall = UNDERGROUND_MALL_NAME.test(
+    `${row.siteName} ${row.siteType}`,
+  );
+  return createPlace({
+    // Toilets on several floors of a building share a position.
+    id: `${createPositionId('toilet', row)}${floor === null ? '' : `,${floor}`}`,
+    source: 'open_data',
+    category: 'toilet',
+    lat: row.lat,
+    lon: row.lon,
+    name: siteName ? localizeName(`${siteName} 화장실`) : UNNAMED_TOILET,
+    baseNameKey: toSearchKey(siteName),
+    keywords: CATEGORY_KEYWORDS.toilet,
+    prominence: TOILET_PROMINENCE,
+    address,
+    floor,
+    isUnderground:
+      floor === null
+        ? isInUndergroundMall ||
+          /지하(?![철차이])/.test(row.siteName) ||
+          address?.isUnderground === true
+        : floor < 0,
+    openingHours: toOpeningHours(row.openingHours ?? ''),
+  });
+}
+
+/** Removes the floor, the word for toilet and company marks: "㈜초동주유소 화장실(1층)" is "초동주유소". */
+function toSiteName(text: string): string {
+  return text
+    .replace(/\([^()]*층[^()]*(\)|$)/g, ' ')
+    .replace(new RegExp(FLOOR_TEXT, 'gi'), ' ')
+    .replace(TOILET_WORD, ' ')
+    .replace(/㈜|\(주\)|주식회사|\( *\)/g, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[ ,]+|( 내)?[ ,]*$/g, '');
+}
+
+/** Writes "always" in OSM syntax and removes the filing label 정시 ("fixed hours"), which alone says nothing. */
+function toOpeningHours(text: string): string | null {
+  if (
+    /^(상시|종일|24시간|00(:00)? ?[~-] ?24(:00)?) ?(개방)? ?(\(?(연중 ?(개방|무휴)|24시간)\)?)?$/.test(
+      text,
+    )
+  ) {
+    return '24/7';
+  }
+  const hours = text
+    .replace(/^정시 ?(개방)? ?/, '')
+    .replace(/^\(([^()]*)\)?$/, '$1');
+  return /^(\d+시간)?$/.test(hours) ? null : hours;
+}

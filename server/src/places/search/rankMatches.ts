@@ -1,0 +1,101 @@
+import {toJamo} from '../../text/searchKey';
+import type {Candidate} from './findCandidates';
+import {PROMINENT_THRESHOLD} from './lexemes';
+import type {Match, MatchKind} from './matchCandidate';
+import type {ParsedQuery} from './parseQuery';
+
+export interface MatchedCandidate extends Candidate {
+  match: Match;
+}
+
+// Scores are in the unit of the distance penalty: 1 at 170 m, 2.4 at 1 km, 4.6 at 10 km, 8 at 300 km.
+const DISTANCE_SCALE_M = 100;
+const MAX_EXACT_SCORE = 10;
+/** For an exact name that is also a common word. */
+const MIN_EXACT_SCORE = 2;
+const MATCH_SCORES: Record<Exclude<MatchKind, 'exact'>, number> = {
+  keyword: MAX_EXACT_SCORE,
+  address: MAX_EXACT_SCORE,
+  prefix: 0,
+  infix: -0.5,
+  words: -1,
+  letter_typo: 0,
+  syllable_typo: -2,
+  prefix_typo: -4,
+};
+/** Multiplies the share of the name that a partial match covers. */
+const COVERAGE_SCORE = 1.5;
+/** This many names that end with the query make it a common word, such as 순대국밥. */
+const MIN_COMMON_WORD_COUNT = 3;
+const MIN_CHAIN_BRANCH_COUNT = 2;
+const BRANCH_SUFFIX = /^[가-힣].+점$/;
+
+/** Sorts by match strength plus prominence minus a distance penalty, best first. `distanceWeight` scales the penalty. */
+export function rankMatches(
+  query: ParsedQuery,
+  candidates: MatchedCandidate[],
+  distanceWeight: number,
+): MatchedCandidate[] {
+  const ordinaryMatches = candidates
+    .filter(({prominence}) => prominence === 0)
+    .map(({match}) => match);
+  const isChain =
+    ordinaryMatches.filter(({kind}) => kind === 'exact').length >=
+    MIN_CHAIN_BRANCH_COUNT;
+  const namesEndingWithQuery = ordinaryMatches
+    .filter(({kind, key}) => kind === 'infix' && key.endsWith(query.key))
+    .map(({key}) => key);
+  const isCommonWord =
+    new Set(namesEndingWithQuery).size >= MIN_COMMON_WORD_COUNT;
+  const isKeyword = candidates.some(({match}) => match.kind === 'keyword');
+
+  function getTextScore({match, prominence}: MatchedCandidate): number {
+    if (match.kind === 'keyword') {
+      // The nearest of its kind comes first, however small.
+      return MATCH_SCORES.keyword;
+    }
+    if (
+      match.kind === 'exact' ||
+      (isChain && isBranchName(match.key, query.key))
+    ) {
+      const isDistinctive =
+        !isKeyword && (!isCommonWord || prominence >= PROMINENT_THRESHOLD);
+      return (
+        prominence +
+        (isDistinctive ? getExactScore(query.key) : MIN_EXACT_SCORE)
+      );
+    }
+    const coverage = Math.min(1, query.key.length / match.key.length);
+    return prominence + MATCH_SCORES[match.kind] + COVERAGE_SCORE * coverage;
+  }
+
+  return candidates
+    .map(candidate => ({
+      candidate,
+      score:
+        getTextScore(candidate) -
+        distanceWeight * Math.log1p(candidate.distanceM / DISTANCE_SCALE_M),
+    }))
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        (first.candidate.placeId < second.candidate.placeId ? -1 : 1),
+    )
+    .map(({candidate}) => candidate);
+}
+
+/** The longer the query, the less likely that it equals a name on the way to a longer one. */
+function getExactScore(key: string): number {
+  const keystrokeCount = toJamo(key).length;
+  return Math.min(
+    MAX_EXACT_SCORE,
+    Math.max(MIN_EXACT_SCORE, keystrokeCount * 1.5 - 6),
+  );
+}
+
+function isBranchName(nameKey: string, chainKey: string): boolean {
+  return (
+    nameKey.startsWith(chainKey) &&
+    BRANCH_SUFFIX.test(nameKey.slice(chainKey.length))
+  );
+}
