@@ -63,7 +63,7 @@ export const GANGNAM: District = {
     [[-70, 134], addName(CONVENIENCE_STORE, '반디 편의점', 'Bandi Store')],
     [[99, -60], addName(CONVENIENCE_STORE, '하루마트 새솔점', 'Haru Mart Saesol')],
     [[12, 80], addName({...BUS_STOP, ref: '90101'}, '한빛타워 앞', 'Hanbit Tower')],
-    [[-12, 160], addName({...BUS_STOP, ref: '90102'}, '느티나무 사거리', 'Neutinamu Junction')],
+    [[-3, 160], addName({...BUS_STOP, ref: '90102'}, '느티나무 사거리(중)', 'Neutinamu Junction')],
     [[80, -12], addName({...BUS_STOP, ref: '90103'}, '새솔로 입구', 'Saesol-ro Entrance')],
     [[-21, 76], addName({amenity: 'pharmacy'}, '온누리봄 약국', 'Spring Pharmacy')],
     [[-229, 60], addName({shop: 'bakery'}, '버들 빵집', 'Willow Bakery')],
@@ -93,6 +93,7 @@ export const GANGNAM: District = {
       tags: addName({building: 'public', amenity: 'townhall', ...createAddressTags('은행나무로', 7)}, '한빛동 주민센터', 'Hanbit-dong Community Center'),
       entrances: [[[231, -55], {entrance: 'main', wheelchair: 'yes'}]],
     },
+    {bounds: [-56, 30, -18, 58], tags: addName({building: 'commercial'}, '한빛빌딩', 'Hanbit Building')},
     {bounds: [117, 130, 210, 213], tags: addName({leisure: 'park'}, '느티나무 공원', 'Zelkova Park')},
   ],
   paths: [

@@ -7,8 +7,7 @@ import type {Coordinates} from '@gilnoon/domain';
 
 import {SAMPLE_POSITIONS} from '../sampleMap';
 
-export const BACKEND_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
-export type BackendMode = (typeof BACKEND_MODES)[number];
+export type BackendMode = 'normal' | 'slow' | 'offline' | 'refusing';
 
 /** The conditions that the simulated devices report to the app. */
 export interface PhoneConditions {
@@ -29,7 +28,7 @@ export interface PhoneConditions {
   backendMode: BackendMode;
 }
 
-export const DEFAULT_CONDITIONS: PhoneConditions = {
+const DEFAULT_CONDITIONS: PhoneConditions = {
   position: SAMPLE_POSITIONS.gangnam,
   accuracyM: 5,
   headingDeg: 0,

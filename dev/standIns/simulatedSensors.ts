@@ -1,5 +1,4 @@
-import {model as getGeomagneticModel} from 'geomagnetism';
-
+import {getDeclinationDeg} from '@/position/declination';
 import type {Clock} from '@/services/platform';
 import type {
   CompassService,
@@ -54,18 +53,16 @@ export function createSimulatedCompass(
   state: PhoneState,
   clock: Clock,
 ): CompassService {
-  const model = getGeomagneticModel(new Date(clock.now()), {
-    allowOutOfBoundsModel: true,
-  });
   return {
     watchHeading(onHeading) {
       const deliverHeading = (): void => {
         const {headingDeg, position} = state.get();
         if (headingDeg !== null) {
-          const {lat, lon} = position ?? SAMPLE_POSITIONS.gangnam;
-          onHeading(
-            normalizeDegrees(headingDeg - model.point([lat, lon]).decl),
+          const declinationDeg = getDeclinationDeg(
+            position ?? SAMPLE_POSITIONS.gangnam,
+            clock.now(),
           );
+          onHeading(normalizeDegrees(headingDeg - declinationDeg));
         }
       };
       const cancelFirstHeading = clock.setTimeout(deliverHeading, 0);

@@ -1,12 +1,6 @@
 import {type BackendApi, BackendError} from '@/api/BackendApi';
-import {
-  type Coordinates,
-  LANGUAGES,
-  type Language,
-  type Place,
-  findServiceArea,
-  getDistanceM,
-} from '@gilnoon/domain';
+import {selectNearbyPlaces, sortByDistance} from '@/places/measurePlace';
+import {LANGUAGES, type Language, findServiceArea} from '@gilnoon/domain';
 
 import {findNearestPoint} from '../findNearestPoint';
 import {createSampleRoute} from './createSampleRoute';
@@ -20,13 +14,6 @@ const STREET_SEGMENTS = SAMPLE_WAYS.filter(
   ({tags}) => tags?.highway && tags.name,
 ).flatMap(listSegments);
 
-function sortByDistance(places: Place[], position: Coordinates): Place[] {
-  return [...places].sort(
-    (first, second) =>
-      getDistanceM(position, first) - getDistanceM(position, second),
-  );
-}
-
 function normalizeText(text: string): string {
   return text.toLowerCase().replace(/\s/g, '');
 }
@@ -35,14 +22,10 @@ function normalizeText(text: string): string {
 export function createSampleBackend(language: Language): BackendApi {
   const places = listSamplePlaces(language);
   const placesInAllLanguages = LANGUAGES.flatMap(listSamplePlaces);
-  const listPlacesWithin = (position: Coordinates, radiusM: number): Place[] =>
-    sortByDistance(places, position).filter(
-      place => getDistanceM(position, place) <= radiusM,
-    );
 
   return {
     async fetchNearbyPlaces({position, category, radiusM}) {
-      return listPlacesWithin(position, radiusM).filter(
+      return selectNearbyPlaces(places, position, radiusM).filter(
         place => place.category === category,
       );
     },
@@ -63,7 +46,8 @@ export function createSampleBackend(language: Language): BackendApi {
       const name = getLocalizedTag(segment.tags, 'name', language);
       return {
         street: name && distanceM <= REVERSE_RADIUS_M ? {...point, name} : null,
-        landmark: listPlacesWithin(position, REVERSE_RADIUS_M)[0] ?? null,
+        landmark:
+          selectNearbyPlaces(places, position, REVERSE_RADIUS_M)[0] ?? null,
       };
     },
 

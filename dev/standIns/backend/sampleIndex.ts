@@ -34,13 +34,11 @@ export interface Segment {
 }
 
 export function listSegments({refs, tags = {}}: OsmWay): Segment[] {
-  return refs
-    .slice(1)
-    .map((ref, index) => ({
-      from: getNode(refs[index]),
-      to: getNode(ref),
-      tags,
-    }));
+  return refs.slice(1).map((ref, index) => ({
+    from: getNode(refs[index]),
+    to: getNode(ref),
+    tags,
+  }));
 }
 
 export function getLocalizedTag(

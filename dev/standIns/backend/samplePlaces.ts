@@ -1,3 +1,4 @@
+import isPointInPolygon from 'point-in-polygon-hao';
 import {P, match} from 'ts-pattern';
 
 import {
@@ -17,7 +18,14 @@ import type {
   OsmWay,
 } from '../../../server/src/import/osm/OsmElement';
 import {SAMPLE_ELEMENTS} from '../../sampleMap';
-import {getLocalizedTag, getNode, parseYesNo} from './sampleIndex';
+import {SAMPLE_WAYS, getLocalizedTag, getNode, parseYesNo} from './sampleIndex';
+
+/** Seoul marks a bus stop in the road's median by this suffix of its name. */
+const MEDIAN_STOP_SUFFIX = /\(중\)$/;
+
+const NAMED_BUILDINGS = SAMPLE_WAYS.filter(
+  ({tags}) => tags?.building && tags.name,
+);
 
 function getCategory(tags: OsmTags): Category | null {
   return match<OsmTags, Category | null>(tags)
@@ -46,7 +54,10 @@ function getPlaceName(tags: OsmTags, category: Category): LocalizedText {
     return {ko: `${tags.name}역`, en: `${tags['name:en']} Station`};
   }
   // Toilets are the only unnamed places of the sample.
-  return {ko: tags.name ?? '화장실', en: tags['name:en'] ?? 'Toilet'};
+  return {
+    ko: tags.name?.replace(MEDIAN_STOP_SUFFIX, '') ?? '화장실',
+    en: tags['name:en'] ?? 'Toilet',
+  };
 }
 
 function getCenter(element: OsmNode | OsmWay): Coordinates {
@@ -117,6 +128,19 @@ function getAddress(tags: OsmTags, language: Language): string | null {
     : `${houseNumber} ${englishStreet}`;
 }
 
+function getBuildingName(
+  {lat, lon}: OsmNode,
+  language: Language,
+): string | null {
+  const building = NAMED_BUILDINGS.find(({refs}) =>
+    isPointInPolygon(
+      [lon, lat],
+      [refs.map(getNode).map(node => [node.lon, node.lat])],
+    ),
+  );
+  return getLocalizedTag(building?.tags ?? {}, 'name', language);
+}
+
 /** OSM counts the street level as 0, Korean floor numbers as 1. */
 function getFloor(tags: OsmTags): number | null {
   if (tags.level === undefined) {
@@ -142,11 +166,12 @@ export function listSamplePlaces(language: Language): Place[] {
       name: getPlaceName(tags, category)[language],
       category,
       address: getAddress(tags, language),
-      buildingName: null,
+      buildingName:
+        element.type === 'node' ? getBuildingName(element, language) : null,
       floor: getFloor(tags),
       isUnderground: Number(tags.level) < 0,
       openingHours: tags.opening_hours ?? null,
-      isInRoadMedian: false,
+      isInRoadMedian: MEDIAN_STOP_SUFFIX.test(tags.name ?? ''),
       entrances: listEntranceNodes(element).map(node =>
         toEntrance(node, location, language),
       ),

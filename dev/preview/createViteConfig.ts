@@ -1,0 +1,101 @@
+import {transformAsync} from '@babel/core';
+import path from 'node:path';
+import type {InlineConfig, Plugin} from 'vite';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+// Libraries select their browser implementation by the `.web` suffix. The app has no such file.
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+const MODULE_TYPES = {'.js': 'jsx'} as const;
+
+/** ReanimatedSwipeable calls useAnimatedStyle without a dependency array, which requires the worklets Babel plugin. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {id: /react-native-gesture-handler\/.*ReanimatedSwipeable\.js/},
+      async handler(code, id) {
+        const result = await transformAsync(code, {
+          filename: id,
+          babelrc: false,
+          configFile: false,
+          parserOpts: {plugins: ['jsx']},
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return {code: result?.code ?? code, map: null};
+      },
+    },
+  };
+}
+
+interface PreviewOptions {
+  isDevelopment: boolean;
+  /** The server that `/api` is proxied to. With `null` the app uses the stand-in backend. */
+  serverUrl: string | null;
+}
+
+export function createViteConfig({
+  isDevelopment,
+  serverUrl,
+}: PreviewOptions): InlineConfig {
+  const define = {__DEV__: String(isDevelopment), global: 'globalThis'};
+  return {
+    configFile: false,
+    envDir: false,
+    root: __dirname,
+    appType: 'mpa',
+    logLevel: 'error',
+    clearScreen: false,
+    define: {...define, HAS_SERVER: String(serverUrl !== null)},
+    plugins: [createWorkletsPlugin()],
+    oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
+    css: {postcss: ROOT_DIRECTORY},
+    resolve: {
+      alias: [
+        {find: /^react-native$/, replacement: 'react-native-web'},
+        {find: /^@\//, replacement: `${ROOT_DIRECTORY}/src/`},
+      ],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: {extensions: EXTENSIONS},
+        moduleTypes: MODULE_TYPES,
+        transform: {define},
+        plugins: [createWorkletsPlugin()],
+      },
+    },
+    build: {
+      minify: false,
+      reportCompressedSize: false,
+      rolldownOptions: {
+        input: ['index.html', 'phone.html'].map(name =>
+          path.join(__dirname, name),
+        ),
+        moduleTypes: MODULE_TYPES,
+      },
+    },
+    server: {
+      // The server sends no CORS headers, because a phone needs none.
+      proxy:
+        serverUrl === null
+          ? {}
+          : {
+              '/api': {
+                target: serverUrl,
+                rewrite: url => url.replace(/^\/api/, ''),
+              },
+            },
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import {concurrently} from 'concurrently';
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+
+import {UserError} from '../server/src/UserError';
+
+/** React Native's build tools read the same variable. */
+export const METRO_PORT = process.env.RCT_METRO_PORT || '8081';
+
+/** Metro answers a busy port with a prompt or a stack trace, so the port is tried before anything starts. */
+export async function assertMetroPortIsFree(): Promise<void> {
+  try {
+    const server = createServer().listen(Number(METRO_PORT));
+    await once(server, 'listening');
+    await once(server.close(), 'close');
+  } catch (error) {
+    throw new UserError(
+      `Metro cannot listen on RCT_METRO_PORT=${METRO_PORT}: ${(error as Error).message}`,
+    );
+  }
+}
+
+/** Runs Metro until this process gets SIGINT, SIGTERM or SIGHUP, which ends Metro's whole process tree. */
+export async function runMetro(
+  configPath: string,
+  onReady: () => void,
+): Promise<void> {
+  const {commands, result} = concurrently([
+    {
+      name: 'metro',
+      command: `react-native start --no-interactive --port ${METRO_PORT} --config ${configPath}`,
+    },
+  ]);
+  commands[0].stdout.subscribe(chunk => {
+    if (chunk.includes('Dev server ready')) {
+      onReady();
+    }
+  });
+  await result.catch(() => {
+    throw new UserError('Metro exited.');
+  });
+}

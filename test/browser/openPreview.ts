@@ -1,0 +1,41 @@
+import type {BrowserContext} from 'playwright-core';
+
+import {launchChromium} from './launchChromium';
+import {startPreviewServer} from './startPreviewServer';
+
+const ACTION_TIMEOUT_MS = 15_000;
+
+export interface PreviewSession {
+  /** Each of its pages is a phone with empty storage. */
+  context: BrowserContext;
+  close(): Promise<void>;
+}
+
+/** Builds the preview and opens Chromium on it. Without `serverUrl`, the app uses the stand-in backend. */
+export async function openPreview({
+  serverUrl,
+  deviceScaleFactor = 1,
+}: {
+  serverUrl?: string;
+  deviceScaleFactor?: number;
+} = {}): Promise<PreviewSession> {
+  const browser = await launchChromium();
+  const server = await startPreviewServer(serverUrl).catch(async error => {
+    await browser.close();
+    throw error;
+  });
+  const context = await browser.newContext({
+    baseURL: server.url,
+    deviceScaleFactor,
+    locale: 'en-US',
+    reducedMotion: 'reduce',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  return {
+    context,
+    async close() {
+      await browser.close();
+      server.close();
+    },
+  };
+}
