@@ -1,11 +1,10 @@
 // Builds both release bundles as Gradle and Xcode do: Metro without minification, then Hermes.
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {mkdirSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 import {reportProblems} from '../reportProblems';
 import {REPOSITORY_ROOT, readText, resolvePath} from '../repository';
-import {runNodeScript} from '../runNodeScript';
 import {type Bundle, findBundleProblems} from './findBundleProblems';
 
 const OUTPUT_DIRECTORY = resolvePath('build/bundle');
@@ -16,6 +15,20 @@ const HERMES_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Exits if the program fails; its own output says why. */
+function runProgram(programPath: string, args: string[]): void {
+  const {error, status} = spawnSync(programPath, args, {
+    cwd: REPOSITORY_ROOT,
+    stdio: 'inherit',
+  });
+  if (error) {
+    throw error;
+  }
+  if (status !== 0) {
+    process.exit(status ?? 1);
+  }
+}
+
 function readModulePaths(sourceMapPath: string): string[] {
   const {sources}: {sources: string[]} = JSON.parse(readText(sourceMapPath));
   return sources.map(source =>
@@ -25,7 +38,8 @@ function readModulePaths(sourceMapPath: string): string[] {
 
 function buildBundle(platform: string): Bundle {
   const basePath = path.join(OUTPUT_DIRECTORY, platform);
-  runNodeScript('react-native/cli.js', [
+  runProgram(process.execPath, [
+    require.resolve('react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
@@ -34,12 +48,11 @@ function buildBundle(platform: string): Bundle {
     `--bundle-output=${basePath}.js`,
     `--sourcemap-output=${basePath}.js.map`,
   ]);
-  execFileSync(
+  runProgram(
     require.resolve(
       `hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`,
     ),
     ['-w', '-O', '-emit-binary', `-out=${basePath}.hbc`, `${basePath}.js`],
-    {stdio: 'inherit'},
   );
   return {
     platform,

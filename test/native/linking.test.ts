@@ -3,8 +3,12 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {readText, resolvePath} from '../../scripts/repository';
-import {runNodeScript} from '../../scripts/runNodeScript';
-import {PACKAGE_JSON, findMatches, listFiles} from './projectFiles';
+import {
+  PACKAGE_JSON,
+  findMatches,
+  listFiles,
+  runNodeScript,
+} from './projectFiles';
 
 const {dependencies, project} = JSON.parse(
   runNodeScript('react-native/cli.js', ['config']),

@@ -1,7 +1,8 @@
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
+import {execFileSync} from 'node:child_process';
 import {readdirSync} from 'node:fs';
 
-import {readText, resolvePath} from '../../scripts/repository';
+import {REPOSITORY_ROOT, readText, resolvePath} from '../../scripts/repository';
 
 export const PACKAGE_JSON = JSON.parse(readText('package.json'));
 export const APP_NAME = JSON.parse(readText('app.json')).name;
@@ -43,4 +44,18 @@ export function parseXmlFile(filePath) {
     attributeNamePrefix: '',
     isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
   }).parse(text);
+}
+
+/** Runs a package's script in the repository root and returns its output. */
+export function runNodeScript(modulePath, args, environment = {}) {
+  return execFileSync(
+    process.execPath,
+    [require.resolve(modulePath), ...args],
+    {
+      cwd: REPOSITORY_ROOT,
+      env: {...process.env, ...environment},
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  );
 }

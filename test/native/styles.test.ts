@@ -1,20 +1,12 @@
-import {execFileSync} from 'node:child_process';
 import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
 
-import {REPOSITORY_ROOT, readText} from '../../scripts/repository';
-import {findMatches, listFiles} from './projectFiles';
+import {readText} from '../../scripts/repository';
+import {findMatches, listFiles, runNodeScript} from './projectFiles';
 
 function compileTailwind(os) {
-  return execFileSync(
-    process.execPath,
-    [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css'],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: {...process.env, NATIVEWIND_OS: os},
-      encoding: 'utf8',
-      stdio: 'pipe',
-    },
-  );
+  return runNodeScript('tailwindcss/lib/cli', ['--input=global.css'], {
+    NATIVEWIND_OS: os,
+  });
 }
 
 /** Tailwind also generates classes for identifiers and comments, such as `filter`. */

@@ -194,3 +194,10 @@ test('background session on ios starts without a notification', async () => {
   expect(await session.start(SESSION_CONTENT, jest.fn())).toBe(true);
   expect(phone.notifications.displayed.size).toBe(0);
 });
+
+test('background session on ios does not start in the background', async () => {
+  phone = await installPhone('ios');
+  phone.system.setAppState('background');
+  const session = loadAdapter('createBackgroundSession')();
+  expect(await session.start(SESSION_CONTENT, jest.fn())).toBe(false);
+});

@@ -8,6 +8,7 @@ import {Platform} from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 
 import type {BackgroundSessionService} from '../feedback';
+import {appStateService} from './appStateService';
 import {createSerialQueue} from './createSerialQueue';
 import {displayNotification} from './displayNotification';
 
@@ -15,9 +16,9 @@ const REPEAT_ACTION_ID = 'repeat';
 
 type SessionContent = Parameters<BackgroundSessionService['start']>[0];
 
-/** On iOS the location watch keeps the process running. */
+/** On iOS the location watch keeps the process running, if it starts in the foreground. */
 const iosSession: BackgroundSessionService = {
-  start: async () => true,
+  start: async () => appStateService.isForeground(),
   stop: async () => {},
 };
 
