@@ -30,6 +30,11 @@ export function MapCanvas({
     () => createMapStyle(colors, tileUrlTemplate),
     [colors, tileUrlTemplate],
   );
+  // A fix at an unchanged position does not render the map.
+  const baseMap = useMemo(
+    () => <BaseMap mapStyle={mapStyle} camera={camera} />,
+    [BaseMap, mapStyle, camera],
+  );
   const rotationStyle = useAnimatedStyle(
     () => ({transform: [{rotate: `${-upBearingDeg.value}deg`}]}),
     [upBearingDeg],
@@ -41,7 +46,7 @@ export function MapCanvas({
         {position: 'absolute', width: canvasSize, height: canvasSize},
         rotationStyle,
       ]}>
-      <BaseMap mapStyle={mapStyle} camera={camera} />
+      {baseMap}
       {children}
     </Animated.View>
   );

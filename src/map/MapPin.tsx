@@ -8,7 +8,7 @@ import {type Glyph, Icon} from '@/components/Icon';
 import {useThemeColors} from '@/theme/useTheme';
 
 import type {Point} from './projection';
-import {useMapLayout} from './useMapLayout';
+import {getMarkerBox, useMapLayout} from './useMapLayout';
 
 const GLYPH_SIZE_RATIO = 0.56;
 
@@ -36,12 +36,8 @@ export function MapPin({
     <Animated.View
       testID="map-pin"
       style={[
+        getMarkerBox(point, pinSize, canvasSize),
         {
-          position: 'absolute',
-          left: (canvasSize - pinSize) / 2 + point.x,
-          top: (canvasSize - pinSize) / 2 + point.y,
-          width: pinSize,
-          height: pinSize,
           alignItems: 'center',
           justifyContent: 'center',
           borderRadius: pinSize / 2,

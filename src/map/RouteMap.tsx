@@ -3,7 +3,7 @@ import MapPinGlyph from 'lucide-react-native/icons/map-pin';
 import {type ReactElement, useMemo} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 
-import {HAZARD_GLYPHS} from '@/components/icons';
+import {getHazardGlyph} from '@/components/icons/getHazardGlyph';
 import {useSetting} from '@/hooks/useSetting';
 import type {Route} from '@gilnoon/domain';
 
@@ -11,6 +11,7 @@ import {MapCanvas} from './MapCanvas';
 import {MapFrame} from './MapFrame';
 import {MapPin} from './MapPin';
 import {RouteLine} from './RouteLine';
+import {StartRing} from './StartRing';
 import {layOutRoute} from './layOutRoute';
 import {useMapLayout} from './useMapLayout';
 
@@ -18,10 +19,8 @@ import {useMapLayout} from './useMapLayout';
 export function RouteMap({route}: {route: Route}): ReactElement | null {
   const [isMapVisible] = useSetting('mapVisible');
   const mapLayout = useMapLayout();
-  const {camera, upBearingDeg, linePoints, pins} = useMemo(
-    () => layOutRoute(route, mapLayout),
-    [route, mapLayout],
-  );
+  const {camera, upBearingDeg, linePoints, destinationPoint, hazardPins} =
+    useMemo(() => layOutRoute(route, mapLayout), [route, mapLayout]);
   const sharedBearingDeg = useDerivedValue(() => upBearingDeg, [upBearingDeg]);
   if (!isMapVisible) {
     return null;
@@ -32,17 +31,21 @@ export function RouteMap({route}: {route: Route}): ReactElement | null {
     <MapFrame>
       <MapCanvas camera={camera} upBearingDeg={sharedBearingDeg}>
         <RouteLine points={linePoints} />
-        {pins.map(({kind, point}, index) => (
+        {hazardPins.map(({step, point}) => (
           <MapPin
-            key={index}
+            key={step.index}
+            isHazard
             point={point}
-            glyph={
-              kind === 'destination' ? destinationGlyph : HAZARD_GLYPHS[kind]
-            }
-            isHazard={kind !== 'destination'}
+            glyph={getHazardGlyph(step)}
             upBearingDeg={sharedBearingDeg}
           />
         ))}
+        <StartRing point={linePoints[0]} />
+        <MapPin
+          point={destinationPoint}
+          glyph={destinationGlyph}
+          upBearingDeg={sharedBearingDeg}
+        />
       </MapCanvas>
     </MapFrame>
   );

@@ -2,8 +2,8 @@ import {
   type Coordinates,
   getBearingDeg,
   getDistanceM,
-  type Hazard,
   type Route,
+  type Step,
 } from '@gilnoon/domain';
 
 import type {MapCamera} from './MapRenderer';
@@ -18,22 +18,15 @@ import type {MapLayout} from './useMapLayout';
 /** A shorter first segment is usually the link from the start to the sidewalk. */
 const MIN_FIRST_LEG_M = 15;
 
-/** A pin may cover a little of its neighbor: both glyphs stay readable. */
-const MIN_PIN_GAP_RATIO = 0.8;
-
 const FRAME_PADDING = 8;
-
-interface RoutePin {
-  point: Point;
-  kind: 'destination' | Exclude<Hazard, 'none'>;
-}
 
 export interface RouteLayout {
   camera: MapCamera;
   /** The direction in which the route sets out, which is drawn as 12 o'clock. */
   upBearingDeg: number;
   linePoints: Point[];
-  pins: RoutePin[];
+  destinationPoint: Point;
+  hazardPins: {step: Step; point: Point}[];
 }
 
 function getDepartureBearingDeg(polyline: Coordinates[]): number {
@@ -43,6 +36,13 @@ function getDepartureBearingDeg(polyline: Coordinates[]): number {
   return legEndIndex === -1
     ? getBearingDeg(polyline[0], polyline[polyline.length - 1])
     : getBearingDeg(polyline[legEndIndex - 1], polyline[legEndIndex]);
+}
+
+/** Where pins overlap, the lower rank is drawn. */
+function getDangerRank({hazard, crossing}: Step): number {
+  return crossing?.kind === 'unmarked'
+    ? -1
+    : ['stairs', 'crosswalk', 'ramp', 'elevator'].indexOf(hazard);
 }
 
 export function layOutRoute(
@@ -55,21 +55,16 @@ export function layOutRoute(
     width: width - inset,
     height: height - inset,
   });
-  const hazardPins = steps.flatMap(step =>
-    step.hazard === 'none'
-      ? []
-      : {kind: step.hazard, point: projectPosition(camera, step)},
-  );
+  const destinationPoint = projectPosition(camera, destination);
+  const hazardPins = steps
+    .filter(step => step.hazard !== 'none')
+    .sort((first, second) => getDangerRank(first) - getDangerRank(second))
+    .map(step => ({step, point: projectPosition(camera, step)}));
   return {
     camera,
     upBearingDeg,
     linePoints: polyline.map(vertex => projectPosition(camera, vertex)),
-    pins: dropOverlapping<RoutePin>(
-      [
-        {kind: 'destination', point: projectPosition(camera, destination)},
-        ...hazardPins,
-      ],
-      pinSize * MIN_PIN_GAP_RATIO,
-    ),
+    destinationPoint,
+    hazardPins: dropOverlapping(hazardPins, pinSize, [destinationPoint]),
   };
 }

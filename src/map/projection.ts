@@ -86,18 +86,20 @@ export function fitCamera(
   return {center, zoom: getZoom(center.lat, metersPerPoint)};
 }
 
-/** Keeps each item that lies at least `minGap` from every earlier kept item, so order `items` by importance. */
+/** Keeps each item that lies at least `minGap` from `reservedPoints` and from every earlier kept item, so order `items` by importance. */
 export function dropOverlapping<Item extends {point: Point}>(
   items: Item[],
   minGap: number,
+  reservedPoints: Point[] = [],
 ): Item[] {
+  const occupiedPoints = [...reservedPoints];
   const keptItems: Item[] = [];
   for (const item of items) {
-    const isClear = keptItems.every(
-      ({point}) =>
-        Math.hypot(point.x - item.point.x, point.y - item.point.y) >= minGap,
+    const isClear = occupiedPoints.every(
+      ({x, y}) => Math.hypot(x - item.point.x, y - item.point.y) >= minGap,
     );
     if (isClear) {
+      occupiedPoints.push(item.point);
       keptItems.push(item);
     }
   }

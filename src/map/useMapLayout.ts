@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, type ViewStyle} from 'react-native';
 
 import {useTextScale} from '@/theme/useTextScale';
 
-import type {Size} from './projection';
+import type {Point, Size} from './projection';
 
 const SCREEN_MARGIN = 16;
-const WINDOW_HEIGHT_RATIO = 0.235;
+const WINDOW_HEIGHT_RATIO = 0.225;
 const MIN_HEIGHT = 156;
 const PIN_SIZE = 38;
 
@@ -33,4 +33,20 @@ export function useMapLayout(): MapLayout {
       pinSize: Math.round(PIN_SIZE * growth),
     };
   }, [window.width, window.height, textScale]);
+}
+
+/** Returns the style of a square of side `size` that is centered on `point` in the canvas. */
+export function getMarkerBox(
+  point: Point,
+  size: number,
+  canvasSize: number,
+): ViewStyle {
+  const centeredOffset = (canvasSize - size) / 2;
+  return {
+    position: 'absolute',
+    left: centeredOffset + point.x,
+    top: centeredOffset + point.y,
+    width: size,
+    height: size,
+  };
 }

@@ -129,7 +129,7 @@ export default {
   },
   steps: {
     title: 'Steps',
-    label: 'Step {{number}}. {{text}}.',
+    number: 'Step {{number}}',
     continueFor: 'Continue for {{distance}}.',
     readAloud: 'Read aloud',
     stopReading: 'Stop',

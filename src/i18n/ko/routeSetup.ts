@@ -128,7 +128,7 @@ export default {
   },
   steps: {
     title: '미리 보기',
-    label: '{{number}}단계. {{text}}.',
+    number: '{{number}}단계',
     continueFor: '{{distance}} 이어집니다.',
     readAloud: '읽어 주기',
     stopReading: '그만 읽기',

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {listOriginAtom} from '@/places/listOrigin';
 import {sortByDistance} from '@/places/measurePlace';
 import {toExitPlace} from '@/places/toExitPlace';
-import {useFacilities} from '@/screens/AroundScreen/hooks/useFacilities';
+import {useFacilities} from '@/places/useFacilities';
 import type {Place} from '@gilnoon/domain';
 
 import {PlaceSection} from './PlaceSection';

@@ -1,6 +1,7 @@
 import {match} from 'ts-pattern';
 
 import {BackendError} from '@/api/BackendApi';
+import {ARRIVAL_RADIUS_M} from '@/guidance/engine/destination';
 import {type Coordinates, findServiceArea, getDistanceM} from '@gilnoon/domain';
 
 import {type Endpoints, getEndpointPosition} from './Endpoint';
@@ -20,8 +21,6 @@ export type RouteProblem =
   | 'no_route'
   | 'server_busy';
 
-/** Guidance would announce the arrival at once. */
-const ALREADY_THERE_RADIUS_M = 8;
 /** Once there, GPS noise within this radius does not bring a route back. */
 const STILL_THERE_RADIUS_M = 15;
 
@@ -49,7 +48,7 @@ export function checkEndpoints(
   const radiusM =
     previousProblem === 'already_there'
       ? STILL_THERE_RADIUS_M
-      : ALREADY_THERE_RADIUS_M;
+      : ARRIVAL_RADIUS_M;
   if (from && getDistanceM(from, to) <= radiusM) {
     return start ? 'same_position' : 'already_there';
   }

@@ -1,7 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import CarFront from 'lucide-react-native/icons/car-front';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,13 +11,13 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {type Glyph, Icon} from '@/components/Icon';
-import {HAZARD_GLYPHS} from '@/components/icons';
+import {getHazardGlyph} from '@/components/icons/getHazardGlyph';
 import {useFormatters} from '@/i18n/useFormatters';
 import {mergeClasses} from '@/theme/mergeClasses';
 import {useTextScale} from '@/theme/useTextScale';
 import type {Maneuver, Step} from '@gilnoon/domain';
 
-import {describeStep} from './describeStep';
+import {describeStep, hasLeg} from './describeStep';
 
 const MANEUVER_GLYPHS: Record<Maneuver, Glyph> = {
   straight: ArrowUp,
@@ -30,11 +29,10 @@ const MANEUVER_GLYPHS: Record<Maneuver, Glyph> = {
   arrive: MapPin,
 };
 
-function getStepGlyph({crossing, hazard, maneuver}: Step): Glyph {
-  if (crossing && crossing.kind !== 'marked') {
-    return CarFront;
-  }
-  return hazard === 'none' ? MANEUVER_GLYPHS[maneuver] : HAZARD_GLYPHS[hazard];
+function getStepGlyph(step: Step): Glyph {
+  return step.hazard === 'none' && step.crossing === null
+    ? MANEUVER_GLYPHS[step.maneuver]
+    : getHazardGlyph(step);
 }
 
 /** One stop on a timeline. From 200% text the badge moves above the words. */
@@ -43,6 +41,7 @@ export function StepRow({step}: {step: Step}): ReactElement {
   const {formatDistance} = useFormatters();
   const {isStacked} = useTextScale();
   const isHazard = step.hazard !== 'none';
+  const [action, ...details] = step.text.split('. ');
   const isLast = step.maneuver === 'arrive';
   return (
     <View
@@ -68,8 +67,9 @@ export function StepRow({step}: {step: Step}): ReactElement {
         {!isStacked && !isLast && <View className="w-1 grow bg-border" />}
       </View>
       <View className={isStacked ? 'gap-1' : 'flex-1 gap-0.5 pb-5 pt-3'}>
-        <AppText variant="heading">{step.text}</AppText>
-        {!isLast && (
+        <AppText variant="heading">{action.replace(/\.$/, '')}</AppText>
+        {details.length > 0 && <AppText>{details.join('. ')}</AppText>}
+        {hasLeg(step) && (
           <AppText color="textMuted">
             {t('steps.continueFor', {distance: formatDistance(step.distanceM)})}
           </AppText>

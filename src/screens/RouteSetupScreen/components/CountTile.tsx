@@ -22,7 +22,7 @@ export function CountTile({
     <View
       accessible
       accessibilityLabel={label}
-      className="grow rounded-card bg-surface px-4 py-2.5">
+      className="grow rounded-card bg-surface px-4 py-2">
       <View className="flex-row items-center gap-2">
         <Icon glyph={icon} size={30} />
         <AppText variant="title">{count}</AppText>

@@ -42,8 +42,7 @@ export function EndpointRow({
       label={joinPhrases([caption, value, detail ?? null, actionLabel])}
       confirmation={actionLabel}
       onPress={onPress}
-      minHeight={64}
-      className="flex-row items-center gap-3 py-2">
+      className="flex-row items-center gap-3 py-1.5">
       {!isLargeText && <Icon glyph={icon} size={28} />}
       <View className="flex-1">
         <View className="flex-row items-center">

@@ -18,9 +18,10 @@ import {Button} from '@/components/Button';
 import type {Glyph} from '@/components/Icon';
 import {MessageView} from '@/components/MessageView';
 
-import type {Endpoints} from '../Endpoint';
+import {type Endpoints, getEndpointPosition} from '../Endpoint';
 import type {RouteProblem} from '../RouteProblem';
 import {useChooseEndpoint} from '../hooks/useChooseEndpoint';
+import {DestinationPointer} from './DestinationPointer';
 import {OpenSettingsButton} from './OpenSettingsButton';
 
 type Remedy = 'chooseStart' | 'chooseDestination' | 'seeServiceAreas' | 'retry';
@@ -73,8 +74,13 @@ export function ProblemView({
       icon={icon}
       title={t(`problem.${problem}.title`)}
       body={t(`problem.${problem}.body`)}
-      isCompact={problem === 'location_blocked'}>
+      isCompact={problem === 'location_blocked' || problem === 'already_there'}>
       {problem === 'location_blocked' && <OpenSettingsButton />}
+      {problem === 'already_there' && endpoints.destination && (
+        <DestinationPointer
+          target={getEndpointPosition(endpoints.destination)}
+        />
+      )}
       <Button
         variant="secondary"
         label={t(`remedy.${remedy}`)}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Car from 'lucide-react-native/icons/car';
 import CarFront from 'lucide-react-native/icons/car-front';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -16,6 +17,7 @@ import {LinkRow} from '@/components/LinkRow';
 import {HAZARD_GLYPHS} from '@/components/icons';
 import type {GuidancePlan} from '@/guidance/GuidancePlan';
 import {useFormatters} from '@/i18n/useFormatters';
+import {useTextScale} from '@/theme/useTextScale';
 
 import {
   describeRouteLength,
@@ -26,22 +28,26 @@ import {summarizeRoute} from '../summarizeRoute';
 import {CountTile} from './CountTile';
 import {Notice} from './Notice';
 
+/** Smaller than guidance's display text, so that the whole summary fits above Start. */
+const DURATION_FONT_SIZE = 44;
+
 const NOTE_APPEARANCES: Record<
   RouteNote['kind'],
   {icon: Glyph; isAlert: boolean}
 > = {
-  unmarkedCrossing: {icon: TriangleAlert, isAlert: true},
+  unmarkedCrossing: {icon: CarFront, isAlert: true},
   roadMedian: {icon: TriangleAlert, isAlert: true},
   entranceUnknown: {icon: DoorClosed, isAlert: false},
   entranceSteps: {icon: HAZARD_GLYPHS.stairs, isAlert: false},
   underground: {icon: ArrowDownToLine, isAlert: false},
-  sharedStreet: {icon: CarFront, isAlert: false},
+  sharedStreet: {icon: Car, isAlert: false},
   inferredSidewalk: {icon: Footprints, isAlert: false},
 };
 
 export function RouteSummary({plan}: {plan: GuidancePlan}): ReactElement {
   const {t, i18n} = useTranslation('routeSetup');
   const {formatDistance, formatDuration} = useFormatters();
+  const {textScale} = useTextScale();
   const navigation = useNavigation();
   const {route} = plan;
   const {crosswalkCount, stairsCount} = summarizeRoute(route);
@@ -61,7 +67,9 @@ export function RouteSummary({plan}: {plan: GuidancePlan}): ReactElement {
         accessible
         accessibilityLabel={describeRouteLength(i18n, plan)}
         className="flex-row flex-wrap items-baseline gap-x-3">
-        <AppText variant="display">{formatDuration(route.durationS)}</AppText>
+        <AppText variant="display" maxFontSize={DURATION_FONT_SIZE * textScale}>
+          {formatDuration(route.durationS)}
+        </AppText>
         <AppText variant="title" color="textMuted">
           {formatDistance(route.distanceM)}
         </AppText>

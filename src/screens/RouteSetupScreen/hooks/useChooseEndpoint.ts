@@ -9,12 +9,12 @@ export function useChooseEndpoint({
   start,
 }: Endpoints): (role: EndpointRole) => void {
   const navigation = useNavigation();
-  return role =>
+  return role => {
+    const position =
+      role === 'destination' && start ? getEndpointPosition(start) : undefined;
     navigation.navigate('RoutePlacePicker', {
       role,
-      biasPosition:
-        role === 'destination' && start
-          ? getEndpointPosition(start)
-          : undefined,
+      biasPosition: position && {lat: position.lat, lon: position.lon},
     });
+  };
 }

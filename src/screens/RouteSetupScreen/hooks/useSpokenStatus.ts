@@ -2,10 +2,13 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {joinSentences} from '@/places/describePlace';
+import {useLiveDescription} from '@/places/useLiveDescription';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
 
-import type {Endpoints} from '../Endpoint';
+import {type Endpoints, getEndpointPosition} from '../Endpoint';
+import type {RouteProblem} from '../RouteProblem';
 import {describePlan} from '../describePlan';
 import type {RouteStatus} from './usePlannedRoute';
 import type {StartCaveat} from './useStartCaveat';
@@ -24,6 +27,7 @@ export function useSpokenStatus(
 ): void {
   const {t, i18n} = useTranslation('routeSetup');
   const announcer = useAnnouncer();
+  const describeDirection = useLiveDescription();
   const isFocused = useIsFocused();
   const lastAnnounced = useRef<Announced>(null);
   const statusKey = status.kind === 'problem' ? status.problem : status.kind;
@@ -38,16 +42,23 @@ export function useSpokenStatus(
     return caveat && t(`caveat.${caveat.kind}`);
   }
 
+  function describeProblem(problem: RouteProblem): string {
+    const target = problem === 'already_there' && endpoints.destination;
+    return joinSentences([
+      t(`problem.${problem}.title`),
+      t(`problem.${problem}.body`),
+      target && describeDirection(getEndpointPosition(target)),
+    ]);
+  }
+
   function describeChange(previous: Announced | null): string {
     const isNewStatus =
       previous?.statusKey !== statusKey || previous.endpoints !== endpoints;
     if (status.kind === 'problem' && isNewStatus) {
-      return `${t(`problem.${status.problem}.title`)}. ${t(`problem.${status.problem}.body`)}`;
+      return describeProblem(status.problem);
     }
     if (status.kind === 'ready' && isNewStatus) {
-      return [describeCaveat(), describePlan(i18n, status.plan)]
-        .filter(Boolean)
-        .join(' ');
+      return joinSentences([describeCaveat(), describePlan(i18n, status.plan)]);
     }
     if (status.kind === 'ready' && previous?.caveatKind !== caveatKind) {
       return describeCaveat() ?? t('caveat.cleared');
