@@ -33,12 +33,13 @@ function useDebouncedRequest(
   text: string,
   position: Coordinates | null,
 ): SearchRequest | null {
+  const {clock} = useServices();
   const [request, setRequest] = useState<SearchRequest | null>(null);
   const commitRequest = useEffectEvent(() => setRequest({text, position}));
-  useEffect(() => {
-    const timer = setTimeout(() => commitRequest(), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useEffect(
+    () => clock.setTimeout(() => commitRequest(), DEBOUNCE_MS),
+    [clock, text],
+  );
   return text !== '' && request?.text === text ? request : null;
 }
 

@@ -1,8 +1,8 @@
-import {atom, useAtomValue} from 'jotai';
+import {atom, useAtom, useAtomValue} from 'jotai';
 import Compass from 'lucide-react-native/icons/compass';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -11,7 +11,8 @@ import {
   locationFixAtom,
 } from '@/atoms/position';
 import {StatusLine} from '@/components/StatusLine';
-import {useStatusAnnouncement} from '@/hooks/useStatusAnnouncement';
+import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
+import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 
 /** The compass and the first good fix arrive within this time after a start, so a shorter gap is not reported. */
 const REPORT_DELAY_MS = 2000;
@@ -34,27 +35,38 @@ const sensorProblemAtom = atom((get): SensorProblem | null => {
   return get(headingDegAtom) === null ? 'headingUnavailable' : null;
 });
 
-/** A missing location is reported at once, the others after `REPORT_DELAY_MS`. */
-function useLastingProblem(): SensorProblem | null {
-  const problem = useAtomValue(sensorProblemAtom);
-  const [delayedProblem, setDelayedProblem] = useState<SensorProblem | null>(
-    null,
-  );
-  useEffect(() => {
-    const timer = setTimeout(() => setDelayedProblem(problem), REPORT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [problem]);
-  return problem === 'noLocation' || problem === delayedProblem
-    ? problem
-    : null;
-}
+/** The problem that has lasted `REPORT_DELAY_MS`. All screens share it, so it is spoken once and a new screen shows it at once. */
+const lastingProblemAtom = atom<SensorProblem | null>(null);
 
 /** Explains why the clock hours or distances on the screen are missing or unreliable. */
 export function SensorStatus(): ReactElement | null {
   const {t} = useTranslation('place');
-  const problem = useLastingProblem();
-  useStatusAnnouncement(
-    problem && problem !== 'noLocation' ? t(problem) : null,
+  const {services, store} = useAppRuntime();
+  const announce = useAnnounceIfVisible();
+  const problem = useAtomValue(sensorProblemAtom);
+  const [lastingProblem, setLastingProblem] = useAtom(lastingProblemAtom);
+
+  useEffect(
+    () =>
+      services.clock.setTimeout(
+        () => setLastingProblem(problem),
+        REPORT_DELAY_MS,
+      ),
+    [services, problem, setLastingProblem],
   );
-  return problem && <StatusLine {...APPEARANCES[problem]} text={t(problem)} />;
+  useEffect(
+    () =>
+      store.sub(lastingProblemAtom, () => {
+        const newProblem = store.get(lastingProblemAtom);
+        if (newProblem && newProblem !== 'noLocation') {
+          announce(t(newProblem));
+        }
+      }),
+    [store, announce, t],
+  );
+
+  const isShown = problem === 'noLocation' || problem === lastingProblem;
+  return problem && isShown ? (
+    <StatusLine {...APPEARANCES[problem]} text={t(problem)} />
+  ) : null;
 }

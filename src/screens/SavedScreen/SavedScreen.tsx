@@ -1,14 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenHeading} from '@/components/ScreenHeading';
+import {RowList} from '@/places/components/RowList';
 import {SensorStatus} from '@/places/components/SensorStatus';
 import {WriteFailure} from '@/places/components/WriteFailure';
 import {useSavedPlaceActions} from '@/places/useSavedPlaceActions';
 import {useSavedPlaces} from '@/places/useSavedPlaces';
-import {useTextScale} from '@/theme/useTextScale';
 import type {SavedPlace} from '@gilnoon/domain';
 
 import {EmptySavedList} from './components/EmptySavedList';
@@ -18,44 +18,36 @@ import {UndoBar} from './components/UndoBar';
 
 export function SavedScreen(): ReactElement {
   const {t} = useTranslation();
-  const {isStacked} = useTextScale();
   const {data: savedPlaces = [], status, refetch} = useSavedPlaces();
   const {savePlace, deletePlace, failureMessage} = useSavedPlaceActions();
   const [placeToRename, setPlaceToRename] = useState<SavedPlace | null>(null);
-  const notices = (
-    <>
-      <WriteFailure message={failureMessage} />
-      <UndoBar onRestore={savePlace} />
-    </>
-  );
   return (
     <ScreenFrame>
-      <FlatList
-        data={savedPlaces}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => (
+      <RowList
+        items={savedPlaces}
+        renderRow={savedPlace => (
           <SavedPlaceRow
-            savedPlace={item}
+            savedPlace={savedPlace}
             onRename={setPlaceToRename}
             onDelete={deletePlace}
           />
         )}
-        removeClippedSubviews={false}
-        contentContainerClassName="grow pt-2"
-        ListHeaderComponent={
-          <View className="gap-3 px-4 pb-1">
+        headerElement={
+          <View className="gap-3 px-4 pb-1 pt-2">
             <ScreenHeading>{t('tabs.Saved')}</ScreenHeading>
-            {isStacked && notices}
+            <WriteFailure message={failureMessage} />
             {savedPlaces.length > 0 && <SensorStatus />}
           </View>
         }
-        ListEmptyComponent={
-          <View className="grow px-4">
-            <EmptySavedList status={status} onRetry={() => refetch()} />
-          </View>
+        footerElement={
+          savedPlaces.length > 0 ? null : (
+            <View className="grow px-4 pb-3">
+              <EmptySavedList status={status} onRetry={() => refetch()} />
+            </View>
+          )
         }
       />
-      {!isStacked && <View className="gap-2 px-4 py-1.5">{notices}</View>}
+      <UndoBar onRestore={savePlace} />
       {placeToRename && (
         <RenameSheet
           savedPlace={placeToRename}

@@ -12,6 +12,11 @@ import {useAnnouncer} from '@/runtime/AppRuntimeContext';
 
 import {DismissibleCard} from './DismissibleCard';
 
+/** The message was composed for speech, with spaces at which a line could break inside "2 o'clock". */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 export function ArrivalCard(): ReactElement | null {
   const {t} = useTranslation('around');
   const announcer = useAnnouncer();
@@ -26,7 +31,7 @@ export function ArrivalCard(): ReactElement | null {
       }
       dismissLabel={t('arrival.dismiss')}
       onDismiss={() => setMessage(null)}>
-      <AppText>{message}</AppText>
+      <AppText>{joinNumbersToUnits(message)}</AppText>
       <Button
         icon={Volume2}
         label={t('arrival.repeatLabel')}

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Locate from 'lucide-react-native/icons/locate';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactElement} from 'react';
@@ -10,9 +9,9 @@ import {MessageView} from '@/components/MessageView';
 import {SkeletonRows} from '@/components/SkeletonRows';
 import {CATEGORY_GLYPHS} from '@/components/icons';
 import {useFormatters} from '@/i18n/useFormatters';
+import {UnavailableCard} from '@/places/components/UnavailableCard';
+import type {FacilityList} from '@/places/useFacilities';
 import {type FacilityCategory, NEARBY_RADIUS_M} from '@gilnoon/domain';
-
-import type {FacilityList} from '../hooks/useFacilities';
 
 interface FacilityListFooterProps {
   facilities: FacilityList;
@@ -26,16 +25,8 @@ export function FacilityListFooter({
   category,
   onRefresh,
 }: FacilityListFooterProps): ReactElement {
-  const {t} = useTranslation(['around', 'common']);
+  const {t} = useTranslation('around');
   const radius = useFormatters().formatDistance(NEARBY_RADIUS_M);
-  const retryButton = (
-    <Button
-      variant="secondary"
-      icon={RotateCw}
-      label={t('common:retry')}
-      onPress={onRefresh}
-    />
-  );
   return match({status, count: places.length, cachedAtMs})
     .with({status: 'locating'}, () => (
       <MessageView
@@ -46,13 +37,11 @@ export function FacilityListFooter({
     ))
     .with({status: 'loading'}, () => <SkeletonRows />)
     .with({status: 'unavailable'}, () => (
-      <MessageView
-        isCompact
-        icon={CloudOff}
+      <UnavailableCard
         title={t('unavailable')}
-        body={t('unavailableDetail')}>
-        {retryButton}
-      </MessageView>
+        body={t('unavailableDetail')}
+        onRetry={onRefresh}
+      />
     ))
     .with({count: 0, cachedAtMs: null}, () => (
       <MessageView
@@ -63,12 +52,11 @@ export function FacilityListFooter({
       />
     ))
     .with({count: 0}, () => (
-      <MessageView
-        isCompact
-        icon={CATEGORY_GLYPHS[category]}
-        title={t('emptySavedData', {radius})}>
-        {retryButton}
-      </MessageView>
+      <UnavailableCard
+        title={t('emptySavedData', {radius})}
+        body={t('unavailableDetail')}
+        onRetry={onRefresh}
+      />
     ))
     .otherwise(() => (
       <Button

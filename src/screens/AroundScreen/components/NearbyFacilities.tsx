@@ -1,14 +1,15 @@
 import {type ReactElement, useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 
 import {SurroundingsMap} from '@/map/SurroundingsMap';
 import {PlaceRow} from '@/places/components/PlaceRow';
+import {RowList} from '@/places/components/RowList';
 import {SensorStatus} from '@/places/components/SensorStatus';
+import {useFacilities} from '@/places/useFacilities';
 import {useOpenPlace} from '@/places/useOpenPlace';
 import {useTextScale} from '@/theme/useTextScale';
 import type {FacilityCategory} from '@gilnoon/domain';
 
-import {useFacilities} from '../hooks/useFacilities';
 import {useFacilityAnnouncements} from '../hooks/useFacilityAnnouncements';
 import {AroundHeader} from './AroundHeader';
 import {ArrivalCard} from './ArrivalCard';
@@ -37,16 +38,14 @@ export function NearbyFacilities(): ReactElement {
     requestSummary();
   }
 
-  // Not FlashList: it recycles views out of list order, and a screen reader follows the view order.
   return (
-    <FlatList
-      data={facilities.places}
-      keyExtractor={place => place.id}
-      renderItem={({item}) => <PlaceRow place={item} onPress={openPlace} />}
-      removeClippedSubviews={false}
-      contentContainerClassName="grow px-4 pb-3 pt-2"
-      ListHeaderComponent={
-        <View className="gap-3 pb-2">
+    <RowList
+      items={facilities.places}
+      renderRow={place => (
+        <PlaceRow place={place} onPress={openPlace} className="mx-4" />
+      )}
+      headerElement={
+        <View className="gap-3 px-4 py-2">
           <AroundHeader />
           <ArrivalCard />
           {facilities.status !== 'locating' && (
@@ -65,15 +64,14 @@ export function NearbyFacilities(): ReactElement {
           )}
         </View>
       }
-      ListFooterComponentStyle={
-        facilities.places.length === 0 ? {flexGrow: 1} : undefined
-      }
-      ListFooterComponent={
-        <FacilityListFooter
-          facilities={facilities}
-          category={category}
-          onRefresh={refreshList}
-        />
+      footerElement={
+        <View className="grow px-4 pb-3">
+          <FacilityListFooter
+            facilities={facilities}
+            category={category}
+            onRefresh={refreshList}
+          />
+        </View>
       }
     />
   );

@@ -7,11 +7,10 @@ import {
   joinPhrases,
   joinSentences,
 } from '@/places/describePlace';
+import type {FacilityList} from '@/places/useFacilities';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
 import {NEARBY_RADIUS_M} from '@gilnoon/domain';
-
-import type {FacilityList} from './useFacilities';
 
 /**
  * Speaks "saved data" and "facilities unavailable" when they begin. The result

@@ -9,6 +9,7 @@ import {locationFixAtom} from '@/atoms/position';
 import {AppText} from '@/components/AppText';
 import {StatusLine} from '@/components/StatusLine';
 import {sortByDistance} from '@/places/measurePlace';
+import {toExitPlace} from '@/places/toExitPlace';
 import type {Entrance, Place} from '@gilnoon/domain';
 
 import {EntranceCard} from './EntranceCard';
@@ -32,13 +33,7 @@ export function EntranceSection({place}: EntranceSectionProps): ReactElement {
 
   function startAtExit(exit: Entrance): void {
     navigation.navigate('RouteSetup', {
-      start: {
-        ...place,
-        name: `${place.name} ${exit.label}`,
-        lat: exit.lat,
-        lon: exit.lon,
-        entrances: [exit],
-      },
+      start: toExitPlace(place, exit),
     });
   }
 

@@ -14,6 +14,7 @@ import {WriteFailure} from '@/places/components/WriteFailure';
 import {useOpenPlace} from '@/places/useOpenPlace';
 import {useSavedPlaceActions} from '@/places/useSavedPlaceActions';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
+import {useTextScale} from '@/theme/useTextScale';
 import {
   MAX_SAVED_NAME_LENGTH,
   type SavedPlace,
@@ -32,6 +33,7 @@ export function RenameSheet({
   onClose,
 }: RenameSheetProps): ReactElement {
   const {t} = useTranslation('saved');
+  const {isLargeText} = useTextScale();
   const announcer = useAnnouncer();
   const openPlace = useOpenPlace();
   const {renamePlace, failureMessage} = useSavedPlaceActions();
@@ -41,6 +43,7 @@ export function RenameSheet({
   const nameError = t('nameError', {max: MAX_SAVED_NAME_LENGTH});
   const hasUnsavedName =
     text.trim() !== '' && text.trim() !== savedPlace.customName;
+  const isDiscardOffered = hasUnsavedName && isConfirmingDiscard;
 
   function submitName(): void {
     if (name.success) {
@@ -63,7 +66,7 @@ export function RenameSheet({
 
   return (
     <BottomSheet
-      title={t('rename')}
+      title={t(isDiscardOffered ? 'unsavedName' : 'rename')}
       onClose={requestClose}
       primaryAction={
         <Button
@@ -78,7 +81,7 @@ export function RenameSheet({
         onChangeText={setText}
         onSubmitEditing={submitName}
         isInvalid={!name.success}
-        multiline
+        multiline={isLargeText}
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"
@@ -94,19 +97,12 @@ export function RenameSheet({
         <StatusLine icon={CircleAlert} text={nameError} color="danger" />
       )}
       <WriteFailure message={failureMessage} />
-      {isConfirmingDiscard && hasUnsavedName ? (
-        <>
-          <StatusLine
-            icon={CircleAlert}
-            text={t('unsavedName')}
-            color="hazardText"
-          />
-          <Button
-            variant="secondary"
-            label={t('discardName')}
-            onPress={onClose}
-          />
-        </>
+      {isDiscardOffered ? (
+        <Button
+          variant="secondary"
+          label={t('discardName')}
+          onPress={onClose}
+        />
       ) : (
         <ButtonPair>
           <Button

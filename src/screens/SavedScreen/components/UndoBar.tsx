@@ -16,10 +16,10 @@ interface UndoBarProps {
   onRestore(place: Place): void;
 }
 
-/** Offers the latest deletion, then the one before it. It has no timeout. */
+/** Offers the latest deletion, then the one before it. It has no timeout. From 200% text, only its buttons fit. */
 export function UndoBar({onRestore}: UndoBarProps): ReactElement | null {
   const {t} = useTranslation(['saved', 'common']);
-  const {isLargeText} = useTextScale();
+  const {isLargeText, isStacked} = useTextScale();
   const [deletedPlaces, setDeletedPlaces] = useAtom(deletedPlacesAtom);
   const latest = deletedPlaces.at(-1);
   if (!latest) {
@@ -29,12 +29,14 @@ export function UndoBar({onRestore}: UndoBarProps): ReactElement | null {
   return (
     <View
       className={mergeClasses(
-        'rounded-card bg-surface pl-4',
+        'mx-4 my-2 rounded-card bg-surface pl-4',
         !isLargeText && 'flex-row items-center gap-2',
       )}>
-      <AppText className={isLargeText ? 'pr-4 pt-3' : 'flex-1 py-2'}>
-        {t('succeeded.delete', {name})}
-      </AppText>
+      {!isStacked && (
+        <AppText className={isLargeText ? 'pr-4 pt-3' : 'flex-1 py-2'}>
+          {t('succeeded.delete', {name})}
+        </AppText>
+      )}
       <View className="flex-row flex-wrap items-center justify-between">
         <Button
           variant="link"

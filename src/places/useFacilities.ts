@@ -2,16 +2,17 @@ import {skipToken, useQuery} from '@tanstack/react-query';
 import {useAtom} from 'jotai';
 import {useMemo} from 'react';
 
-import {getCell} from '@/places/geohashCell';
-import {listOriginAtom} from '@/places/listOrigin';
-import {type Facilities, loadFacilities} from '@/places/loadFacilities';
-import {selectNearbyPlaces} from '@/places/measurePlace';
 import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 import {
   type FacilityCategory,
   NEARBY_RADIUS_M,
   type Place,
 } from '@gilnoon/domain';
+
+import {getCell} from './geohashCell';
+import {listOriginAtom} from './listOrigin';
+import {type Facilities, loadFacilities} from './loadFacilities';
+import {selectNearbyPlaces} from './measurePlace';
 
 /** For this long, returning to a category or a cell reuses the server's reply. */
 const STALE_TIME_MS = 5 * 60 * 1000;
