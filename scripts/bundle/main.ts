@@ -52,7 +52,14 @@ function buildBundle(platform: string): Bundle {
     require.resolve(
       `hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`,
     ),
-    ['-w', '-O', '-emit-binary', `-out=${basePath}.hbc`, `${basePath}.js`],
+    [
+      '-w',
+      '-O',
+      '-emit-binary',
+      '-output-source-map',
+      `-out=${basePath}.hbc`,
+      `${basePath}.js`,
+    ],
   );
   return {
     platform,

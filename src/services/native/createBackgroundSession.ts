@@ -42,6 +42,7 @@ function startForegroundService(content: SessionContent): Promise<void> {
 
 /** Call it once at start-up: notifee needs its handlers before the first event. */
 export function createBackgroundSession(): BackgroundSessionService {
+  /** Null while no session is running. */
   let onRepeatPress: (() => void) | null = null;
   const headlessTaskResolvers: (() => void)[] = [];
 
