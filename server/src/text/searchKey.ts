@@ -1,5 +1,6 @@
 import {disassemble} from 'es-hangul';
 
+const PLAIN_TEXT = /^[가-힣A-Za-z\d ]*$/;
 const jamoByCharacter = new Map<string, string>();
 
 /**
@@ -24,7 +25,10 @@ export function toSearchWords(text: string): string[] {
 
 /** Returns the form in which names are compared: the words of `text`, joined. */
 export function toSearchKey(text: string): string {
-  return toSearchWords(text).join('');
+  // Most of the million names of an import need no normalization.
+  return PLAIN_TEXT.test(text)
+    ? text.replaceAll(' ', '').toLowerCase()
+    : toSearchWords(text).join('');
 }
 
 /** Spells Hangul as keystrokes: "광" is "ㄱㅗㅏㅇ". Other characters stay. */

@@ -7,7 +7,8 @@ const GLOSSARY_WORD = new RegExp(
 );
 /** Words that end in 역 without being a station. */
 const NON_STATION_WORD = /(구역|지역|무역|용역|번역|방역|광역)$/;
-const ROAD_NAME = /^([가-힣]+?)(대로|로|길)(?: ?(\d+)([가-힣]*?)(길|가))?$/;
+const ROAD_NAME =
+  /^([가-힣]+?)(\d*)(대로|로|길)(?: ?(\d+)([가-힣]*?)(길|가))?$/;
 const NUMBERED_UNIT = /^([가-힣]*)(\d+)(동|가)$/;
 
 export function hasHangul(text: string): boolean {
@@ -30,8 +31,9 @@ export function toEnglishStreetName(name: string): string {
   if (!parts) {
     return toEnglishName(name);
   }
-  const [, stem, roadType, branchNumber, branchLetter, branchType] = parts;
-  const road = `${capitalize(romanize(stem))}-${romanize(roadType)}`;
+  const [, stem, stemNumber, roadType, branchNumber, branchLetter, branchType] =
+    parts;
+  const road = `${capitalize(romanize(stem))}${stemNumber && ` ${stemNumber}`}-${romanize(roadType)}`;
   return branchNumber
     ? `${road} ${branchNumber}${romanize(branchLetter)}-${romanize(branchType)}`
     : road;

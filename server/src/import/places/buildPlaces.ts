@@ -115,7 +115,11 @@ function inheritFromBuilding(
       place.isAddressSearchable &&
       place.address !== null &&
       place.address.key !== address?.key,
-    buildingName: place.buildingName ?? readBuildingName(building),
+    // An open-data toilet is already named after its building.
+    buildingName:
+      place.source === 'osm'
+        ? (place.buildingName ?? readBuildingName(building))
+        : null,
   };
 }
 

@@ -8,7 +8,11 @@ import {createPlace, type ImportedPlace} from './ImportedPlace';
 import {readAddress} from './address';
 import {isPrivateOrDisused, PROMINENCE} from './classifyTags';
 import {toSurveyedDoor} from './doors';
-import {createSpatialSearch, selectNearest} from './geometry';
+import {
+  createSpatialSearch,
+  selectNearest,
+  type SpatialSearch,
+} from './geometry';
 import {CATEGORY_KEYWORDS} from './keywords';
 import type {StationFeature} from './osmFeatures';
 import {
@@ -84,6 +88,20 @@ export function buildStations(
     ),
     remainingSurveyedRows,
   };
+}
+
+/** Whether `place` is a building or site that is mapped under the name of the station in it. */
+export function isStationNamesake(
+  place: ImportedPlace,
+  searchStations: SpatialSearch<ImportedPlace>,
+): boolean {
+  return (
+    place.category === 'other' &&
+    /역사?$/.test(place.name.ko) &&
+    searchStations(place, MAX_UNNAMED_ACCESS_DISTANCE_M).some(({aliases}) =>
+      aliases.includes(place.name.ko.replace(/사$/, '')),
+    )
+  );
 }
 
 function groupStationNodes(nodes: StationFeature[]): Station[] {

@@ -1,6 +1,7 @@
 import type {Category} from '@gilnoon/domain';
 
 import type {OsmTags} from '../osm/OsmElement';
+import {matchBrand} from './brands';
 
 /** A named feature with one of these keys is a place. */
 const BUSINESS_KEYS = [
@@ -76,9 +77,9 @@ const SIGHT_TAGS = {
 };
 
 export const PROMINENCE = {
-  station: 4,
+  station: 5,
   famousSight: 4,
-  famous: 2.5,
+  famous: 2,
   sight: 1,
   ordinary: 0,
   buildingBlock: -1,
@@ -112,6 +113,9 @@ export function getCategory(tags: OsmTags): Category | null {
     // A walker cannot count on a toilet that is reserved for customers.
     return tags.access === 'customers' ? null : 'toilet';
   }
+  if (tags.building === 'train_station' && !isBusiness(tags)) {
+    return null;
+  }
   if (tags.amenity === 'cafe') {
     return 'cafe';
   }
@@ -141,6 +145,13 @@ export function getCategory(tags: OsmTags): Category | null {
 }
 
 export function getProminence(tags: OsmTags, category: Category): number {
+  // The branches of a chain rank by distance alone, although some carry the chain's Wikidata id.
+  if (
+    ['cafe', 'convenience'].includes(category) ||
+    matchBrand(tags.name ?? '')
+  ) {
+    return PROMINENCE.ordinary;
+  }
   const isSight = Object.entries(SIGHT_TAGS).some(([key, values]) =>
     values.includes(tags[key]),
   );

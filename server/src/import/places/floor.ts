@@ -2,7 +2,7 @@ import type {OsmTags} from '../osm/OsmElement';
 
 /** "지하1층", "지상 2층", "1,2층", "B1". */
 export const FLOOR_TEXT =
-  /(?:(지하|B)|지상)? ?(?<![\d-])(\d{1,3})(?:[,.~] ?\d{1,2})* ?층|\b(B)(\d)\b(?![호-])/i;
+  /(?:(지하|B)|지상)? ?(?<![\d-])(\d{1,2})(?:[,.~] ?\d{1,2})* ?층|\b(B)(\d)\b(?![호-])/i;
 export const UNDERGROUND_MALL_NAME = /지하 ?도? ?(상가|쇼핑)/;
 
 const MAX_FLOOR = 130;
@@ -31,7 +31,8 @@ export function readFloor(tags: OsmTags): number | null {
 
 /** Mappers write the building, floor and unit into either tag. */
 export function getUnitText(tags: OsmTags): string {
-  return `${tags['addr:housenumber'] ?? ''} ${tags['addr:unit'] ?? ''}`;
+  const afterNumber = tags['addr:housenumber']?.replace(/^[\d-]+/, '') ?? '';
+  return `${afterNumber} ${tags['addr:unit'] ?? ''}`;
 }
 
 /** OSM counts street level as 0. Of several levels, the walker needs the one nearest the street. */

@@ -22,7 +22,7 @@ export interface Located extends Coordinates {
   bounds?: Bounds | null;
 }
 
-/** Returns the items whose bounds are within about `radiusM` of `target`'s bounds. */
+/** Returns the items whose bounds are within about `radiusM` of `target`'s bounds, in their original order. */
 export type SpatialSearch<Item> = (target: Located, radiusM: number) => Item[];
 
 export function createSpatialSearch<Item extends Located>(
@@ -39,6 +39,7 @@ export function createSpatialSearch<Item extends Located>(
   return (target, radiusM) =>
     index
       .search(...expandBounds(target, radiusM))
+      .sort((first, second) => first - second)
       .map(itemIndex => items[itemIndex]);
 }
 

@@ -3,9 +3,9 @@ import type {ClientBase} from 'pg';
 import type {ImportContext} from '../ImportContext';
 import type {EntranceRow} from '../openData/entrances';
 import {buildPlaces} from './buildPlaces';
-import {buildStations} from './buildStations';
+import {buildStations, isStationNamesake} from './buildStations';
 import {toSurveyedDoor} from './doors';
-import {createSpatialSearch, isInBounds} from './geometry';
+import {createSpatialSearch} from './geometry';
 import {importStreets} from './importStreets';
 import {
   readFeatureTiles,
@@ -13,7 +13,7 @@ import {
   readTileFeatures,
   stageFeatures,
 } from './osmFeatures';
-import {getPaddedBounds, getTile, isInTile, sortDistinctTiles} from './tiles';
+import {getPaddedRegion, getTile, isInTile, sortDistinctTiles} from './tiles';
 import {toOpenDataBusStop} from './toBusStop';
 import {toOpenDataToilet} from './toOpenDataToilet';
 import {writePlaces} from './writePlaces';
@@ -44,32 +44,35 @@ export async function importPlaces({
     openData.entrances,
   );
   const searchStationEntrances = createSpatialSearch(stations.entrances);
+  const searchStations = createSpatialSearch(stations.places);
   const busStopRows = openData.busStops.filter(row => !row.isVirtual);
+  const searchToilets = createSpatialSearch(openData.toilets);
+  const searchBusStops = createSpatialSearch(busStopRows);
+  const searchSurveyedRows = createSpatialSearch(
+    stations.remainingSurveyedRows,
+  );
   const tiles = sortDistinctTiles([
     ...(await readFeatureTiles(client)),
     ...[...stations.places, ...openData.toilets, ...busStopRows].map(getTile),
   ]);
 
   for (const tile of tiles) {
-    const bounds = getPaddedBounds(tile);
+    const region = getPaddedRegion(tile);
     const places = buildPlaces({
       features: await readTileFeatures(client, tile),
       openDataPlaces: [
-        ...openData.toilets
-          .filter(row => isInBounds(row, bounds))
-          .map(toOpenDataToilet),
-        ...busStopRows
-          .filter(row => isInBounds(row, bounds))
-          .map(toOpenDataBusStop),
+        ...searchToilets(region, 0).map(toOpenDataToilet),
+        ...searchBusStops(region, 0).map(toOpenDataBusStop),
       ],
-      surveyedRows: stations.remainingSurveyedRows.filter(row =>
-        isInBounds(row, bounds),
-      ),
+      surveyedRows: searchSurveyedRows(region, 0),
       searchStationEntrances,
     });
     await writePlaces(
       client,
-      [...stations.places, ...places].filter(place => isInTile(place, tile)),
+      [
+        ...stations.places,
+        ...places.filter(place => !isStationNamesake(place, searchStations)),
+      ].filter(place => isInTile(place, tile)),
     );
   }
 

@@ -7,7 +7,9 @@ const MAX_PAIR_DISTANCE_M = 100;
 const MAX_SAME_NAME_DISTANCE_M = 30;
 /** Two sources rarely agree more closely, and opposite stops on a two-lane road are farther apart. */
 const MAX_SAME_SPOT_DISTANCE_M = 8;
-const MAX_CROSS_SOURCE_DISTANCE_M = 40;
+/** The city places a toilet by its address, and OSM keeps stops that have since moved. */
+const MAX_CROSS_SOURCE_TOILET_DISTANCE_M = 40;
+const MAX_CROSS_SOURCE_STOP_DISTANCE_M = 60;
 
 /**
  * Merges the records of one real place. Pairs are joined nearest first, and only if
@@ -125,7 +127,7 @@ function isSameBusStop(
     first.baseNameKey.includes(second.baseNameKey) ||
     second.baseNameKey.includes(first.baseNameKey);
   return hasSameName && !areDifferent(first.stopNumber, second.stopNumber)
-    ? distanceM <= MAX_CROSS_SOURCE_DISTANCE_M
+    ? distanceM <= MAX_CROSS_SOURCE_STOP_DISTANCE_M
     : distanceM <= MAX_SAME_SPOT_DISTANCE_M;
 }
 
@@ -134,11 +136,15 @@ function isSameToilet(
   second: ImportedPlace,
   distanceM: number,
 ): boolean {
-  if (areDifferent(first.floor, second.floor)) {
+  if (
+    areDifferent(first.floor, second.floor) ||
+    isAboveAndBelow(first, second) ||
+    isAboveAndBelow(second, first)
+  ) {
     return false;
   }
   if (first.source !== second.source) {
-    return distanceM <= MAX_CROSS_SOURCE_DISTANCE_M;
+    return distanceM <= MAX_CROSS_SOURCE_TOILET_DISTANCE_M;
   }
   const hasSameName = first.baseNameKey === second.baseNameKey;
   if (first.source === 'osm') {
@@ -149,6 +155,10 @@ function isSameToilet(
     distanceM <=
     (hasSameName ? MAX_SAME_NAME_DISTANCE_M : MAX_SAME_SPOT_DISTANCE_M)
   );
+}
+
+function isAboveAndBelow(upper: ImportedPlace, lower: ImportedPlace): boolean {
+  return upper.floor !== null && upper.floor > 0 && lower.isUnderground;
 }
 
 function isAtOutline(place: ImportedPlace, outline: ImportedPlace): boolean {

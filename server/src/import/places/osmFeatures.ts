@@ -5,7 +5,7 @@ import type {Coordinates} from '@gilnoon/domain';
 import type {OsmTags} from '../osm/OsmElement';
 import {PLACE_TAG_KEYS} from './classifyTags';
 import type {Bounds} from './geometry';
-import {getPaddedBounds, type Tile, TILE_SIZE_DEG} from './tiles';
+import {getPaddedRegion, type Tile, TILE_SIZE_DEG} from './tiles';
 
 /** Closed rings of [lon, lat]. A point is inside when an odd number of them contain it. */
 export type Rings = [number, number][][];
@@ -110,7 +110,7 @@ export async function readTileFeatures(
     `SELECT ${FEATURE_COLUMNS} FROM osm_feature
     WHERE geom && ST_MakeEnvelope($1, $2, $3, $4, 4326) AND ${IS_STATION_PART} IS NOT TRUE
     ORDER BY id COLLATE "C"`,
-    getPaddedBounds(tile),
+    getPaddedRegion(tile).bounds,
   );
   return rows.map(toFeature);
 }

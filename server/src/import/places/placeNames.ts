@@ -43,9 +43,10 @@ export function localizeName(name: string): LocalizedText {
 
 /** Returns the display name in `tags`, without a branch. */
 export function readName(tags: OsmTags): LocalizedText | null {
-  const text = cleanText(
-    hasHangul(tags.name ?? '') ? tags.name : (tags['name:ko'] ?? tags.name),
-  );
+  const nameTag = hasHangul(tags.name ?? '')
+    ? tags.name
+    : (tags['name:ko'] ?? tags.name);
+  const text = cleanText(nameTag?.split(';')[0]);
   if (!text) {
     return null;
   }
@@ -69,12 +70,13 @@ export function readPlaceNames(tags: OsmTags): PlaceNames | null {
   }
   const korean = appendBranch(taggedName.ko, cleanText(tags.branch));
   const aliases = [
-    ...[...ALIAS_KEYS, ...BRAND_KEYS].flatMap(
-      key => tags[key]?.split(';') ?? [],
-    ),
+    ...readValues(tags, ALIAS_KEYS),
     taggedName.ko,
     taggedName.en,
     ...getEverydayNames(korean),
+    ...(korean.endsWith('캠퍼스')
+      ? [taggedName.en.replace(/(?<=University).+/, '')]
+      : []),
   ];
 
   const chain = matchBrand(korean);
@@ -106,8 +108,12 @@ export function readPlaceNames(tags: OsmTags): PlaceNames | null {
     },
     baseNameKey: toSearchKey(baseName),
     branchKey: toBranchKey(branch),
-    aliases: [...aliases, baseName],
+    aliases: [...aliases, baseName, ...readValues(tags, BRAND_KEYS)],
   };
+}
+
+function readValues(tags: OsmTags, keys: string[]): string[] {
+  return keys.flatMap(key => tags[key]?.split(';') ?? []);
 }
 
 function appendBranch(name: string, branch: string): string {
@@ -134,10 +140,11 @@ function getEverydayNames(name: string): string[] {
   if (neighborhood) {
     return COMMUNITY_CENTER_TITLES.map(title => neighborhood + title);
   }
-  if (!name.endsWith('학교')) {
+  const schoolName =
+    /^(?:국립|서울(?=.{2,}초등))?(.+학교)(?: \S*캠퍼스)?$/.exec(name)?.[1];
+  if (!schoolName) {
     return [];
   }
-  const schoolName = name.replace(/^서울(?=.{2,}초등학교$)/, '');
   return [
     schoolName,
     schoolName.replace(/여자(?=[중고대])/, '여').replace(/등?학교$/, ''),

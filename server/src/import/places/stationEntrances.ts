@@ -6,13 +6,14 @@ import {
 } from '@gilnoon/domain';
 
 import type {StoredEntrance} from '../../places/StoredEntrance';
+import {hasHangul, toEnglishName} from '../../text/toEnglishName';
 import type {ElevatorRow} from '../openData/elevators';
 import type {OsmTags} from '../osm/OsmElement';
 import {createPositionId} from './ImportedPlace';
 import {isPublicEntrance, readStepFree} from './doors';
 import {selectNearest, toCompassSide} from './geometry';
 import type {StationFeature} from './osmFeatures';
-import {cleanText, localizeName} from './placeNames';
+import {cleanText} from './placeNames';
 import {toStationStem} from './stationNames';
 
 /** An exit or elevator that is not yet assigned to a station. */
@@ -29,6 +30,7 @@ export interface StationAccess extends Coordinates {
   needsStationName: boolean;
 }
 
+const STATION_AND_EXIT = /^(?:[^(]|\([^)]*\))*?[\d-]+ ?번? ?출입?구|^\S+역/;
 const MAX_SAME_ELEVATOR_DISTANCE_M = 10;
 const MAX_ELEVATOR_EXIT_DISTANCE_M = 80;
 
@@ -103,15 +105,17 @@ export function toStationEntrances(
         ),
     );
 
-  return [...exits, ...elevators].map(access => ({
+  const elevatorLabels = numberRepeatedLabels(
+    elevators.map(elevator => getElevatorLabel(elevator, numberedExits)),
+  );
+  const labels = [...exits.map(getExitLabel), ...elevatorLabels];
+
+  return [...exits, ...elevators].map((access, index) => ({
     id: access.id,
     lat: access.lat,
     lon: access.lon,
     kind: access.kind,
-    label:
-      access.kind === 'elevator'
-        ? getElevatorLabel(access, numberedExits)
-        : getExitLabel(access),
+    label: labels[index],
     description: access.description,
     stepFree: access.stepFree,
     side: toCompassSide(getBearingDeg(center, access)),
@@ -141,6 +145,15 @@ function getElevatorLabel(
     : {ko: '엘리베이터', en: 'Elevator'};
 }
 
+function numberRepeatedLabels(labels: LocalizedText[]): LocalizedText[] {
+  return labels.map(label => {
+    const equalLabels = labels.filter(({ko}) => ko === label.ko);
+    const suffix =
+      equalLabels.length > 1 ? ` (${equalLabels.indexOf(label) + 1})` : '';
+    return {ko: label.ko + suffix, en: label.en + suffix};
+  });
+}
+
 function readExitNumber([ref, ...texts]: string[]): string | null {
   if (/^\d+(-\d+)?$/.test(ref)) {
     return ref;
@@ -154,13 +167,13 @@ function readExitNumber([ref, ...texts]: string[]): string | null {
 function readExitRemark(tags: OsmTags): LocalizedText | null {
   const description = cleanText(tags.description).split(';')[0];
   const remark = description
-    .replace(/^(\S+역 ?)?([\d-]+ ?번? ?출입?구)?|^\S+ [\d-]+ ?번? ?출입?구/, '')
+    .replace(STATION_AND_EXIT, '')
     .replace(/^ ?\((.*)\)$/, '$1')
     .trim();
-  const isRepetition =
-    /^[^(]*[\d-]+ ?번? ?출입?구$/.test(description) ||
-    !/[가-힣]/.test(description);
-  return remark && !isRepetition ? localizeName(remark) : null;
+  const [, korean = remark, english] = /^(.+)\. ([a-z ]+)$/i.exec(remark) ?? [];
+  return hasHangul(korean)
+    ? {ko: korean, en: english ?? toEnglishName(korean)}
+    : null;
 }
 
 function reachesStreet({level}: OsmTags): boolean {

@@ -2,10 +2,10 @@ import type {Coordinates} from '@gilnoon/domain';
 
 import type {Bounds} from './geometry';
 
-/** Places are built one tile at a time, which bounds memory. The densest tile of Seoul has about 50,000 features. */
-export const TILE_SIZE_DEG = 0.1;
-/** About 260 m: duplicates and buildings across a tile's border are in view. */
-const TILE_MARGIN_DEG = 0.003;
+/** Places are built one tile at a time, which bounds memory. */
+export const TILE_SIZE_DEG = 0.05;
+/** About 180 m: duplicates and buildings across a tile's border are in view. */
+const TILE_MARGIN_DEG = 0.002;
 
 export interface Tile {
   row: number;
@@ -24,13 +24,23 @@ export function isInTile(position: Coordinates, tile: Tile): boolean {
   return row === tile.row && column === tile.column;
 }
 
-export function getPaddedBounds({row, column}: Tile): Bounds {
-  return [
-    column * TILE_SIZE_DEG - TILE_MARGIN_DEG,
-    row * TILE_SIZE_DEG - TILE_MARGIN_DEG,
-    (column + 1) * TILE_SIZE_DEG + TILE_MARGIN_DEG,
-    (row + 1) * TILE_SIZE_DEG + TILE_MARGIN_DEG,
-  ];
+export function getPaddedRegion({
+  row,
+  column,
+}: Tile): Coordinates & {bounds: Bounds} {
+  const lat = row * TILE_SIZE_DEG;
+  const lon = column * TILE_SIZE_DEG;
+  const extentDeg = TILE_SIZE_DEG + TILE_MARGIN_DEG;
+  return {
+    lat,
+    lon,
+    bounds: [
+      lon - TILE_MARGIN_DEG,
+      lat - TILE_MARGIN_DEG,
+      lon + extentDeg,
+      lat + extentDeg,
+    ],
+  };
 }
 
 /** Returns the distinct tiles, south to north. */

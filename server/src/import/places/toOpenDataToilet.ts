@@ -18,6 +18,9 @@ export const TOILET_PROMINENCE = -1;
 
 const TOILET_WORD = /(민간 ?)?(공중|개방|공공)? ?화장실/g;
 
+/** "6~19" and "09-18시". */
+const BARE_HOUR_RANGE = /(?<![\d:])(\d{1,2})시? ?[~-] ?(\d{1,2})(?:시|$)/g;
+
 export function toOpenDataToilet(row: ToiletRow): ImportedPlace {
   const siteName = toSiteName(row.siteName);
   const floor = parseFloor(row.siteName);
@@ -56,6 +59,7 @@ function toSiteName(text: string): string {
     .replace(TOILET_WORD, ' ')
     .replace(/㈜|\(주\)|주식회사|\( *\)/g, ' ')
     .replace(/\s+/g, ' ')
+    .replace(/ \)/g, ')')
     .replace(/^[ ,]+|( 내)?[ ,]*$/g, '');
 }
 
@@ -71,5 +75,13 @@ function toOpeningHours(text: string): string | null {
   const hours = text
     .replace(/^정시 ?(개방)? ?/, '')
     .replace(/^\(([^()]*)\)?$/, '$1');
-  return /^(\d+시간)?$/.test(hours) ? null : hours;
+  // A duration ("9시간") does not say when, and shifted columns put other words here.
+  if (
+    /^\d+시간$/.test(hours) ||
+    !/\d|시간|영업|운영|개방/.test(hours) ||
+    /화장실$/.test(hours)
+  ) {
+    return null;
+  }
+  return hours.replace(BARE_HOUR_RANGE, '$1:00-$2:00');
 }

@@ -27,10 +27,13 @@ import {TOILET_PROMINENCE, UNNAMED_TOILET} from './toOpenDataToilet';
 
 /** A name that means something only inside its site: "101동", "A", "본관". */
 export const BLOCK_NAME =
-  /^(제?\d+[동관]?|[A-Za-z가나다라마바]동?|[본별신구]관|상가동?|관리동|관리사무소|경비실|체육관|강당|기숙사)$/;
+  /^(제?[\d~-]+[동관]?|[A-Za-z가나다라마바]동?|[본별신구]관|상가동?|관리동|관리사무소|경비실|체육관|강당|기숙사)$/;
 /** "대건빌딩" in the unit "대건빌딩 6층 604호". */
 const BUILDING_NAME_IN_UNIT =
   /[가-힣A-Za-z][가-힣A-Za-z\d]+(빌딩|타워|상가|센터|프라자|플라자|오피스텔|백화점|스퀘어|아파트)/;
+
+/** Nobody gives directions by the name of a house. */
+const HOME_BUILDINGS = ['house', 'residential', 'terrace', 'detached'];
 
 const UNNAMED_FACILITY_NAMES: Partial<Record<Category, PlaceNames['name']>> = {
   toilet: UNNAMED_TOILET,
@@ -73,6 +76,7 @@ export function toOsmPlace(
   const isUnderground =
     floor === null
       ? tags.location === 'underground' ||
+        (!bounds && Number(tags.layer) < 0) ||
         address?.isUnderground === true ||
         UNDERGROUND_MALL_NAME.test(`${names.name.ko} ${buildingName}`)
       : floor < 0;
@@ -101,7 +105,7 @@ export function toOsmPlace(
       !isUnderground &&
       (floor ?? 1) === 1 &&
       (category !== 'other' ||
-        isBuilding(tags) ||
+        (isBuilding(tags) && !HOME_BUILDINGS.includes(tags.building)) ||
         prominence > 0 ||
         'brand' in tags),
   });

@@ -5,6 +5,7 @@
 import type {Coordinates} from '@gilnoon/domain';
 
 import {isSyllable, toInitials, toJamo} from '../../text/searchKey';
+import {hasHangul} from '../../text/toEnglishName';
 
 /** The sizes of the grid cells that confine a lookup, smallest first. */
 export const CELL_SIZES_DEG = [0.01, 0.04, 0.25];
@@ -18,7 +19,7 @@ const MAX_LETTER_EDGE_LENGTH = 2;
 
 export interface SearchDocument extends Coordinates {
   prominence: number;
-  /** Search keys of every name of the place. */
+  /** Search keys of the Korean name, the English name, then the aliases. */
   names: string[];
   /** Search keys of the words for its kind, such as 약국. */
   keywords: string[];
@@ -68,6 +69,11 @@ export function getExactLexeme(key: string): string {
   return `=${key}`;
 }
 
+/** Returns the cell of each size that contains `position`. */
+export function getCellLexemes(position: Coordinates): string[] {
+  return CELL_SIZES_DEG.map(size => getCellLexeme(position, size, 0, 0));
+}
+
 /** Returns the cell that contains `position` and the eight around it. */
 export function getNeighborhoodLexemes(
   position: Coordinates,
@@ -82,9 +88,7 @@ export function getNeighborhoodLexemes(
 
 /** Returns the tsvector literal that indexes `document`. */
 export function formatDocumentLexemes(document: SearchDocument): string {
-  const lexemes = new Set(
-    CELL_SIZES_DEG.map(size => getCellLexeme(document, size, 0, 0)),
-  );
+  const lexemes = new Set(getCellLexemes(document));
   if (document.prominence >= PROMINENT_THRESHOLD) {
     lexemes.add(PROMINENT_LEXEME);
   }
@@ -98,7 +102,7 @@ export function formatDocumentLexemes(document: SearchDocument): string {
       addPartialLexemes(lexemes, key);
     }
   }
-  for (const name of document.names) {
+  for (const name of document.names.filter(hasHangul)) {
     addPartialLexemes(lexemes, toInitials(name));
     const skipLexeme = getSkipLexeme(name);
     if (skipLexeme) {

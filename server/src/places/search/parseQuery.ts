@@ -20,10 +20,15 @@ const FILLER_WORDS = new Set([
   'nearest',
 ]);
 
+/** A station is one place for all its lines. */
+const SUBWAY_LINE = /^\d호선$/;
+
 /** Returns null when `text` has nothing to search for. */
 export function parseQuery(text: string): ParsedQuery | null {
   const allWords = toSearchWords(text);
-  const contentWords = allWords.filter(word => !FILLER_WORDS.has(word));
+  const contentWords = allWords.filter(
+    word => !FILLER_WORDS.has(word) && !SUBWAY_LINE.test(word),
+  );
   const words = contentWords.length > 0 ? contentWords : allWords;
   if (words.length === 0) {
     return null;

@@ -1,4 +1,4 @@
-import {toJamo} from '../../text/searchKey';
+import {toInitials, toJamo} from '../../text/searchKey';
 import type {Candidate} from './findCandidates';
 import {PROMINENT_THRESHOLD} from './lexemes';
 import type {Match, MatchKind} from './matchCandidate';
@@ -25,6 +25,9 @@ const MATCH_SCORES: Record<Exclude<MatchKind, 'exact'>, number> = {
 };
 /** Multiplies the share of the name that a partial match covers. */
 const COVERAGE_SCORE = 1.5;
+/** The share of a positive prominence that a partial match earns. */
+const PARTIAL_NAME_PROMINENCE_WEIGHT = 0.7;
+const PARTIAL_ALIAS_PROMINENCE_WEIGHT = 0.4;
 /** This many names that end with the query make it a common word, such as 순대국밥. */
 const MIN_COMMON_WORD_COUNT = 3;
 const MIN_CHAIN_BRANCH_COUNT = 2;
@@ -49,7 +52,7 @@ export function rankMatches(
     new Set(namesEndingWithQuery).size >= MIN_COMMON_WORD_COUNT;
   const isKeyword = candidates.some(({match}) => match.kind === 'keyword');
 
-  function getTextScore({match, prominence}: MatchedCandidate): number {
+  function getTextScore({match, prominence, names}: MatchedCandidate): number {
     if (match.kind === 'keyword') {
       // The nearest of its kind comes first, however small.
       return MATCH_SCORES.keyword;
@@ -66,7 +69,17 @@ export function rankMatches(
       );
     }
     const coverage = Math.min(1, query.key.length / match.key.length);
-    return prominence + MATCH_SCORES[match.kind] + COVERAGE_SCORE * coverage;
+    const isDisplayName = names
+      .slice(0, 2)
+      .some(name => [name, toInitials(name)].includes(match.key));
+    const prominenceWeight = isDisplayName
+      ? PARTIAL_NAME_PROMINENCE_WEIGHT
+      : PARTIAL_ALIAS_PROMINENCE_WEIGHT;
+    return (
+      Math.min(prominence, prominence * prominenceWeight) +
+      MATCH_SCORES[match.kind] +
+      COVERAGE_SCORE * coverage
+    );
   }
 
   return candidates

@@ -34,9 +34,7 @@ export async function searchPlaceIds(
   const distanceWeight = position ? 1 : DEFAULT_ORIGIN_DISTANCE_WEIGHT;
 
   const matches = await collectLiteralMatches(pool, query, origin);
-  const landmarkMatches = matches.some(isCompleteMatch)
-    ? []
-    : await searchNearLandmark(pool, query, origin);
+  const landmarkMatches = await searchNearLandmark(pool, query, origin);
   const isSpelledCorrectly =
     landmarkMatches.length > 0 ||
     matches.some(
@@ -47,10 +45,11 @@ export async function searchPlaceIds(
     matches.push(...(await collectTypoMatches(pool, query, origin)));
   }
 
-  const ranked = [
-    ...landmarkMatches,
-    ...rankMatches(query, matches, distanceWeight),
-  ];
+  const rankedMatches = rankMatches(query, matches, distanceWeight);
+  // A place whose full name is the query stays ahead of those that are only near the landmark.
+  const leadingMatches =
+    landmarkMatches.length > 0 ? rankedMatches.filter(isCompleteMatch) : [];
+  const ranked = [...leadingMatches, ...landmarkMatches, ...rankedMatches];
   return [...new Set(ranked.map(({placeId}) => placeId))].slice(
     0,
     API_LIMITS.maxSearchResults,
@@ -75,6 +74,8 @@ async function searchNearLandmark(
     [buildProminentLookup(tsquery, [])],
     origin,
   );
+  // 홍대 is the station rather than the campus. The sort is stable, so equals stay nearest first.
+  landmarks.sort((first, second) => second.prominence - first.prominence);
 
   for (const {landmarkKeys, remainder} of splits) {
     const landmark = landmarks.find(({names}) =>

@@ -1,0 +1,233 @@
+import {
+  createMap,
+  createPlaceDatabase,
+  formatPosition,
+  getPosition,
+} from './placeMap';
+
+const SCENE = {station: 0, doors: 2000, survey: 4000, noDoors: 6000};
+const map = createMap();
+
+map.addNode(SCENE.station, 0, {
+  railway: 'station',
+  station: 'subway',
+  name: '솔숲',
+});
+map.addNode(SCENE.station + 500, 0, {
+  railway: 'station',
+  station: 'subway',
+  name: '솔밭',
+});
+const exit = {railway: 'subway_entrance'};
+const exitId = map.addNode(SCENE.station, 100, {
+  ...exit,
+  ref: '10',
+  wheelchair: 'no',
+  description: '솔숲역 10번출구 (병원 통로)',
+});
+map.addNode(SCENE.station - 100, 0, {
+  ...exit,
+  ref: '9-1',
+  description: '솔숲(숲속대)역 9-1번 출구',
+});
+const distantExitId = map.addNode(SCENE.station + 280, 0, {...exit, ref: '2'});
+map.addRelation('node', [distantExitId], {
+  public_transport: 'stop_area',
+  name: '솔숲역 (2호선)',
+});
+map.addNode(SCENE.station, -100, {
+  ...exit,
+  description: '솔숲역 3번 출구 (공사중)',
+});
+map.addNode(SCENE.station + 50, -50, {highway: 'elevator'});
+map.addNode(SCENE.station, 70, {amenity: 'toilets', layer: '-1'});
+map.addSquare(SCENE.station - 100, 50, {building: 'yes'});
+map.addNode(SCENE.station - 100, 50, {amenity: 'toilets', level: '-1'});
+const elevatorPosition = getPosition(SCENE.station + 15, 100);
+const elevators = `노드 WKT,지하철역명\nPOINT(${elevatorPosition.lon} ${elevatorPosition.lat}),`;
+const toilets = `건물명,위도,경도\n솔숲역 지하상가,${formatPosition(SCENE.station - 60, -20)}`;
+
+map.addSquare(SCENE.doors, 0, {building: 'yes'}, [
+  {entrance: 'yes', wheelchair: 'limited'},
+  {entrance: 'main', wheelchair: 'yes', automatic_door: 'motion'},
+  {entrance: 'emergency'},
+  {entrance: 'service'},
+  {entrance: 'exit'},
+  {entrance: 'yes', access: 'private'},
+]);
+map.addNode(SCENE.doors, 0, {amenity: 'cafe', name: '달빛커피'});
+
+map.addSquare(SCENE.survey, 0, {building: 'yes'}, [{entrance: 'yes'}]);
+map.addNode(SCENE.survey, 0, {amenity: 'cafe', name: '별빛커피'});
+map.addNode(SCENE.survey, 200, {amenity: 'library', name: '솔숲도서관'});
+const entrances = `lat,lon,label,side,description,step_free
+${formatPosition(SCENE.survey + 1, -21)},정문,,점자블록 끝,yes
+${formatPosition(SCENE.survey + 5, 200)},옆문,east,,no
+${formatPosition(SCENE.station - 101, 0)},9-1번 출구,,에스컬레이터,no
+${formatPosition(SCENE.survey, 900)},외딴 문,,,`;
+
+map.addSquare(SCENE.noDoors, 0, {
+  building: 'yes',
+  amenity: 'cafe',
+  name: '햇빛커피',
+});
+
+let database;
+let logLines;
+beforeAll(async () => {
+  database = await createPlaceDatabase();
+  logLines = await database.importMap(map, {elevators, toilets, entrances});
+});
+afterAll(() => database.drop());
+
+async function findNearest(eastM, northM, category, radiusM = 300) {
+  const [place] = await database.repository.findNearby({
+    position: getPosition(eastM, northM),
+    category,
+    radiusM,
+    language: 'ko',
+  });
+  return place;
+}
+
+function getLabels(place) {
+  return place.entrances.map(entrance => entrance.label);
+}
+
+describe('a station', () => {
+  test('lists its open exits in numerical order, then its elevators', async () => {
+    expect(getLabels(await findNearest(SCENE.station, 0, 'subway'))).toEqual([
+      '2번 출구',
+      '9-1번 출구',
+      '10번 출구',
+      '10번 출구 쪽 엘리베이터',
+    ]);
+  });
+
+  test('has the side, remark and step access of each entrance', async () => {
+    expect(
+      (await findNearest(SCENE.station, 0, 'subway')).entrances,
+    ).toMatchObject([
+      {kind: 'subway_exit', side: 'east', description: null, stepFree: null},
+      {
+        kind: 'subway_exit',
+        side: 'west',
+        description: '에스컬레이터',
+        stepFree: false,
+      },
+      {
+        kind: 'subway_exit',
+        side: 'north',
+        description: '병원 통로',
+        stepFree: false,
+      },
+      {kind: 'elevator', side: 'north', description: null, stepFree: true},
+    ]);
+  });
+
+  test('is nearby by its nearest exit', async () => {
+    expect(
+      (await findNearest(SCENE.station + 280, 10, 'subway', 20)).name,
+    ).toBe('솔숲역');
+  });
+});
+
+describe('an underground toilet', () => {
+  test('below the street is entered through the nearest exits', async () => {
+    expect(getLabels(await findNearest(SCENE.station, 70, 'toilet'))).toEqual([
+      '솔숲역 10번 출구',
+      '솔숲역 10번 출구 쪽 엘리베이터',
+    ]);
+  });
+
+  test('in an underground mall is entered through the nearest exits', async () => {
+    const toilet = await findNearest(SCENE.station - 60, -20, 'toilet');
+    expect(toilet).toMatchObject({
+      name: '솔숲역 지하상가 화장실',
+      isUnderground: true,
+    });
+    expect(getLabels(toilet)[0]).toBe('솔숲역 9-1번 출구');
+  });
+
+  test("in a building's basement does not get the exits beside it", async () => {
+    expect(
+      (await findNearest(SCENE.station - 100, 50, 'toilet')).entrances,
+    ).toEqual([]);
+  });
+});
+
+test("a tenant has its building's public doors, the main one first", async () => {
+  const cafe = await findNearest(SCENE.doors, 0, 'cafe');
+  expect(cafe.entrances).toMatchObject([
+    {
+      placeId: cafe.id,
+      kind: 'main',
+      label: '정문',
+      side: 'south',
+      description: '자동문',
+      stepFree: true,
+    },
+    {
+      placeId: cafe.id,
+      kind: 'door',
+      label: '출입구',
+      side: 'south',
+      description: null,
+      stepFree: null,
+    },
+  ]);
+});
+
+test('no entrance is invented', async () => {
+  expect((await findNearest(SCENE.noDoors, 0, 'cafe')).entrances).toEqual([]);
+});
+
+describe('a surveyed door', () => {
+  test('replaces the mapped door at its position', async () => {
+    expect(
+      (await findNearest(SCENE.survey, 0, 'cafe')).entrances,
+    ).toMatchObject([
+      {
+        kind: 'main',
+        label: '정문',
+        side: 'south',
+        description: '점자블록 끝',
+        stepFree: true,
+      },
+    ]);
+  });
+
+  test('belongs to the nearest place when no building is mapped', async () => {
+    expect(
+      (await findNearest(SCENE.survey, 200, 'public')).entrances,
+    ).toMatchObject([{label: '옆문', side: 'east', stepFree: false}]);
+  });
+
+  test('is reported when no place is near', () => {
+    expect(logLines).toContainEqual(
+      expect.stringMatching(/^Skipped 1 surveyed .*외딴 문/),
+    );
+  });
+});
+
+test('an entrance id resolves to its position', async () => {
+  const {lat, lon} = getPosition(SCENE.station, 100);
+  expect(await database.repository.findEntrancePosition(`n${exitId}`)).toEqual({
+    lat: expect.closeTo(lat, 6),
+    lon: expect.closeTo(lon, 6),
+  });
+});
+
+test.each(['n0', '\0'])(
+  'the unknown entrance id %j resolves to null',
+  async id => {
+    expect(await database.repository.findEntrancePosition(id)).toBeNull();
+  },
+);
+
+test('the entrances of the service areas exclude those outside', async () => {
+  const positions = await database.repository.loadServiceAreaEntrances();
+  const cafe = await findNearest(SCENE.doors, 0, 'cafe');
+  expect(positions.has(`n${exitId}`)).toBe(true);
+  expect(positions.has(cafe.entrances[0].id)).toBe(false);
+});
