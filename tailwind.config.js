@@ -2,7 +2,7 @@ const {THEME_COLORS} = require('./src/theme/colors.ts');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: {relative: true, files: ['./App.tsx', './src/**/*.tsx']},
+  content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
   presets: [require('nativewind/preset')],
   // The theme is a setting and does not follow the system's color scheme.
   darkMode: 'class',

@@ -32,8 +32,8 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
     minHeight: 60,
   },
   danger: {
-    className: 'border-danger bg-danger',
-    contentColor: 'onDanger',
+    className: 'border-danger',
+    contentColor: 'danger',
     textVariant: 'heading',
     minHeight: 60,
   },

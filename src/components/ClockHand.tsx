@@ -1,10 +1,6 @@
 import {type ReactElement, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useSharedValue, withTiming} from 'react-native-reanimated';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import {DEGREES_PER_HOUR, getAngleDifferenceDeg} from '@gilnoon/domain';
@@ -28,23 +24,19 @@ export function ClockHand({
   const hourDeg = hour * DEGREES_PER_HOUR;
   // Not normalized, so that a turn from 12 to 1 is +30 degrees.
   const targetDeg = useRef(hourDeg);
-  const rotationDeg = useSharedValue(hourDeg);
+  const rotation = useSharedValue(`${hourDeg}deg`);
 
   useEffect(() => {
     const turnDeg = getAngleDifferenceDeg(targetDeg.current, hourDeg);
     if (turnDeg !== 0) {
       targetDeg.current += turnDeg;
-      rotationDeg.value = withTiming(targetDeg.current);
+      rotation.value = withTiming(`${targetDeg.current}deg`);
     }
-  }, [hourDeg, rotationDeg]);
-
-  const rotationStyle = useAnimatedStyle(
-    () => ({transform: [{rotate: `${rotationDeg.value}deg`}]}),
-    [rotationDeg],
-  );
+  }, [hourDeg, rotation]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, {transform: [{rotate: rotation}]}]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path
           d={ARROW}

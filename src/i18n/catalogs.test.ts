@@ -14,8 +14,12 @@ const englishEntries = flattenCatalog(en);
 const koreanEntries = flattenCatalog(ko);
 
 test('the Korean and English catalogs have the same keys', () => {
+  // Korean has only the `_other` plural form.
   const getKeys = (entries: [string, string][]) =>
-    entries.map(([key]) => key).sort();
+    entries
+      .map(([key]) => key)
+      .filter(key => !key.endsWith('_one'))
+      .sort();
 
   expect(getKeys(koreanEntries)).toEqual(getKeys(englishEntries));
 });

@@ -12,7 +12,7 @@ export interface Formatters {
   formatHour(hour: number): string;
   /** "40 m", "2.8 km", rounded as it is spoken */
   formatDistance(distanceM: number): string;
-  /** "9 min", "1 h 5 min", rounded up */
+  /** "9 min", "1 h 5 min"; at least one minute */
   formatDuration(durationS: number): string;
 }
 
@@ -30,7 +30,7 @@ export function createFormatters(t: TFunction): Formatters {
     formatDuration(durationS) {
       const totalMinutes = Math.max(
         1,
-        Math.ceil(durationS / SECONDS_PER_MINUTE),
+        Math.round(durationS / SECONDS_PER_MINUTE),
       );
       const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
       const minutes = totalMinutes % MINUTES_PER_HOUR;

@@ -76,7 +76,9 @@ export function BottomSheet({
                 {children}
               </ScrollView>
               {primaryAction ? (
-                <View className="gap-2 px-3.5 pb-2 pt-1">{primaryAction}</View>
+                <View className="gap-2 border-t border-divider px-3.5 pb-2 pt-3">
+                  {primaryAction}
+                </View>
               ) : null}
             </View>
           </View>

@@ -26,3 +26,10 @@ export function getFittingFontSize(text: string, width: number): number {
   );
   return Math.floor(width / textWidthEm);
 }
+
+/** Returns the largest font size at which `text` wraps within `width` without breaking a word. */
+export function getFittingWordFontSize(text: string, width: number): number {
+  return Math.min(
+    ...text.split(' ').map(word => getFittingFontSize(word, width)),
+  );
+}

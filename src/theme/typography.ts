@@ -14,6 +14,7 @@ interface TextVariantDefinition {
 const MEDIUM = 'Pretendard-Medium';
 const BOLD = 'Pretendard-Bold';
 const EXTRA_BOLD = 'Pretendard-ExtraBold';
+const EXTRA_BOLD_TRACKING_EM = -0.015;
 
 const TEXT_VARIANTS: Record<TextVariant, TextVariantDefinition> = {
   caption: {baseSize: 16, growth: 16, lineHeightRatio: 1.3, fontFamily: BOLD},
@@ -38,6 +39,7 @@ export interface FontStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
+  letterSpacing: number;
 }
 
 export function getFontStyle(
@@ -52,6 +54,8 @@ export function getFontStyle(
     fontFamily,
     fontSize,
     lineHeight: Math.ceil(fontSize * lineHeightRatio),
+    letterSpacing:
+      fontFamily === EXTRA_BOLD ? fontSize * EXTRA_BOLD_TRACKING_EM : 0,
   };
 }
 

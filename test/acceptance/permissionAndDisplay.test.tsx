@@ -42,7 +42,10 @@ test('10. Display settings', async () => {
     await pressControl(tab);
     expectYellowHeader(tab, 57);
   }
-  fireEvent.changeText(screen.getByRole('searchbox'), 'Gangnam Library');
+  fireEvent.changeText(
+    screen.getByLabelText('Search for a place'),
+    'Gangnam Library',
+  );
   await advanceTime(1000);
   await pressControl(/^Gangnam Library,/);
   expectYellowHeader('Gangnam Library', 57);

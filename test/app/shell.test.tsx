@@ -247,7 +247,7 @@ describe('the Guidance screen', () => {
     const app = await renderApp();
     await startGuidance(app);
 
-    await app.walkRoute(131);
+    await app.walkRoute(124);
     expectHeader('You have arrived');
 
     await advanceTime(8000);
@@ -283,7 +283,7 @@ test('an unexpected error offers a way back', async () => {
     throw new Error('keepAwake.acquire failed.');
   });
   await startGuidance(app);
-  expectHeader('That went wrong');
+  expectHeader('Something went wrong');
 
   await pressControl('Go back');
 

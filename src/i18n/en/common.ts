@@ -29,7 +29,7 @@ export default {
     hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   },
   error: {
-    title: 'That went wrong',
+    title: 'Something went wrong',
     body: 'This screen stopped working. Your saved places and settings are safe.',
     action: 'Go back',
   },

@@ -39,6 +39,12 @@ export default {
     rerouting: 'Rerouting',
   },
   side: {ahead: 'Ahead', left: 'Left', right: 'Right', behind: 'Behind'},
+  destinationSide: {
+    ahead: 'In front',
+    left: 'On the left',
+    right: 'On the right',
+    behind: 'Behind you',
+  },
   next: {
     left: 'Then turn left',
     right: 'Then turn right',
@@ -81,7 +87,7 @@ export default {
     rerouteFailed: 'No new route yet. Trying again in {{count}}\u00A0s',
     awayFromStart: 'Directions begin when you reach the route',
     entranceUnknown: 'Entrance unknown',
-    warningsOnHold: 'Crosswalks and stairs are not announced',
+    warningsOnHold: 'Warnings for crosswalks and stairs are off',
     backgroundRefused: 'Keep the screen on: guidance may stop when it locks',
   },
   endSheet: {

@@ -1,3 +1,4 @@
+// A negation is joined to its noun, so that a wrapped line never reads as the opposite.
 // `short` replaces `full` above 125% text.
 export default {
   controls: {
@@ -39,6 +40,12 @@ export default {
     rerouting: '재탐색',
   },
   side: {ahead: '앞쪽', left: '왼쪽', right: '오른쪽', behind: '뒤쪽'},
+  destinationSide: {
+    ahead: '앞쪽에',
+    left: '왼쪽에',
+    right: '오른쪽에',
+    behind: '뒤쪽에',
+  },
   next: {
     left: '그다음 왼쪽',
     right: '그다음 오른쪽',
@@ -65,23 +72,21 @@ export default {
     headingUnavailable: '방향을 알 수 없음. 천천히 돌아 보세요',
     audibleSignal: '음향신호기 있음',
     signal: '신호등 있음',
-    noSignal: '신호등 없음',
+    noSignal: '신호등\u00A0없음',
     signalUnknown: '신호 정보 없음',
-    noCrosswalk: '횡단보도 없음',
+    noCrosswalk: '횡단보도\u00A0없음',
     traffic: '차량 주의',
     length: '길이 {{distance}}',
     lengthToIsland: '교통섬까지 {{distance}}',
     stairs: {up: '올라감', down: '내려감', unknown: '내려갈 수도 있음'},
-    stepCount_one: '{{count}}칸',
     stepCount_other: '{{count}}칸',
     handrail: '난간 있음',
-    rerouteWaiting_one: '{{count}}초 뒤 새 경로 찾기',
     rerouteWaiting_other: '{{count}}초 뒤 새 경로 찾기',
     rerouteRequesting: '새 경로를 찾는 중',
     rerouteFailed: '새 경로를 찾지 못함. {{count}}초 뒤 다시 시도',
     awayFromStart: '경로에 들어서면 안내합니다',
     entranceUnknown: '입구 정보 없음',
-    warningsOnHold: '횡단보도와 계단을 알리지 않습니다',
+    warningsOnHold: '횡단보도, 계단 안내 중단',
     backgroundRefused: '화면을 켜 두세요. 잠기면 안내가 멈출 수 있습니다',
   },
   endSheet: {
@@ -92,7 +97,7 @@ export default {
   },
   resumeSheet: {
     title: '이어서 안내할까요?',
-    body: '{{name}}까지 안내하던 중에 길눈이 닫혔습니다.',
+    body: '안내 중에 길눈이 닫혔습니다. 목적지: {{name}}',
     resume: '이어서 안내',
     discard: '그만두기',
   },

@@ -1,10 +1,8 @@
-import CarFront from 'lucide-react-native/icons/car-front';
-
-import type {Glyph} from '@/components/Icon';
-import {HAZARD_GLYPHS, StairsDown} from '@/components/icons';
+import {getHazardGlyph} from '@/components/icons/getHazardGlyph';
 import type {Instruction} from '@/guidance/Instruction';
 import {joinPhrases} from '@/places/describePlace';
-import type {Crossing, Hazard, Stairs, Step} from '@gilnoon/domain';
+import {getHazardKind} from '@/speech/phrases/stepNames';
+import type {Crossing, Stairs} from '@gilnoon/domain';
 
 import type {
   DescriptionContext,
@@ -15,30 +13,6 @@ import {
   createDistanceLine,
   createWordLine,
 } from './instructionLines';
-
-type HazardName =
-  Exclude<Hazard, 'none'> | 'unmarked' | 'side_street' | 'escalator';
-
-export function getHazardName({
-  hazard,
-  crossing,
-  stairs,
-}: Step): HazardName | null {
-  if (crossing !== null && crossing.kind !== 'marked') {
-    return crossing.kind;
-  }
-  if (stairs?.isEscalator) {
-    return 'escalator';
-  }
-  return hazard === 'none' ? null : hazard;
-}
-
-function getHazardGlyph({hazard, crossing, stairs}: Step): Glyph {
-  if (hazard === 'none' || crossing?.kind === 'unmarked') {
-    return CarFront;
-  }
-  return stairs?.direction === 'down' ? StairsDown : HAZARD_GLYPHS[hazard];
-}
 
 function describeSignal({t}: DescriptionContext, crossing: Crossing): string {
   if (crossing.kind === 'unmarked') {
@@ -91,7 +65,7 @@ export function describeHazard(
   const {t} = context;
   // "Crosswalk at" is right only in front of an hour that points at the crosswalk.
   const isAtHour = hour !== null && (isReached || side === 'ahead');
-  const name = getHazardName(step) ?? 'side_street';
+  const name = getHazardKind(step) ?? 'side_street';
   return {
     tone: 'hazard',
     icon: getHazardGlyph(step),

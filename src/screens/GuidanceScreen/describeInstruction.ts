@@ -27,13 +27,14 @@ import {
   describeStepAccess,
   joinPhrases,
 } from '@/places/describePlace';
+import {getHazardKind} from '@/speech/phrases/stepNames';
 import type {Maneuver} from '@gilnoon/domain';
 
 import type {
   DescriptionContext,
   InstructionContent,
 } from './InstructionContent';
-import {describeHazard, getHazardName} from './describeHazard';
+import {describeHazard} from './describeHazard';
 import {
   createDirectionLine,
   createDistanceLine,
@@ -80,7 +81,11 @@ function describeWalk(
   walk: InstructionOf<'walk'>,
 ): InstructionContent {
   const {t, wording} = context;
-  const next = getHazardName(walk.nextStep) ?? walk.nextStep.maneuver;
+  const {nextStep} = walk;
+  // The last link, to the door, is unmapped: its maneuver is not a turn to make.
+  const isLastLink = nextStep.pathKind === 'approach' && nextStep.index > 0;
+  const next =
+    getHazardKind(nextStep) ?? (isLastLink ? 'arrive' : nextStep.maneuver);
   return {
     tone: 'plain',
     icon: Footprints,
@@ -141,7 +146,9 @@ function describeDestination(
   const entranceHour = entrance === null ? null : hour;
   return {
     lines: [
-      createDirectionLine(context, entranceHour, side),
+      entranceHour === null
+        ? createWordLine(t(`destinationSide.${side}`))
+        : createDirectionLine(context, entranceHour, side),
       createDistanceLine(context, distanceM),
     ],
     details: [

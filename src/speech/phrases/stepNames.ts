@@ -3,7 +3,7 @@ import type {i18n as I18n} from 'i18next';
 import type {GuidedRoute} from '@/guidance/route/guidedRoute';
 import type {Maneuver, Step} from '@gilnoon/domain';
 
-export type Bend = Exclude<Maneuver, 'straight' | 'arrive'>;
+type Bend = Exclude<Maneuver, 'straight' | 'arrive'>;
 
 type HazardKind =
   | 'crosswalk'
@@ -18,7 +18,11 @@ export function getBend({maneuver}: Step): Bend | null {
   return maneuver === 'straight' || maneuver === 'arrive' ? null : maneuver;
 }
 
-function getHazardKind({hazard, crossing, stairs}: Step): HazardKind | null {
+export function getHazardKind({
+  hazard,
+  crossing,
+  stairs,
+}: Step): HazardKind | null {
   if (crossing !== null && crossing.kind !== 'marked') {
     return crossing.kind;
   }

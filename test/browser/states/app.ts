@@ -5,9 +5,8 @@ export default {
     // The real state lasts a few frames. A check that reports no result holds it.
     async arrange(phone) {
       await phone.page.evaluate(() => {
-        Object.assign(window.preview.services.permissions, {
-          checkLocationAccess: async () => null,
-        });
+        window.preview.services.permissions.checkLocationAccess = async () =>
+          null as never;
       });
       await phone.setConditions({isForeground: false});
       await phone.setConditions({isForeground: true});

@@ -13,28 +13,33 @@ import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 import {getFittingFontSize} from '@/theme/getFittingFontSize';
 import {useTextScale} from '@/theme/useTextScale';
 
+import type {GuidanceLayout} from '../hooks/useGuidanceLayout';
+
 /** The borders and padding of two buttons, and the gap between them. */
 const PAIR_INSET = 64;
 
 interface GuidanceControlsProps {
   state: GuidanceView['state'];
-  contentWidth: number;
+  layout: GuidanceLayout;
   onEnd(): void;
 }
 
 /** Each control keeps its position in every state. Their actions speak their own confirmations. */
 export function GuidanceControls({
   state,
-  contentWidth,
+  layout: {contentWidth, maxSecondaryFontSize},
   onEnd,
 }: GuidanceControlsProps): ReactElement {
   const {t} = useTranslation('guidance');
   const {guidance} = useAppRuntime();
   const {isLargeText} = useTextScale();
   const isPaused = state === 'paused';
-  const maxFontSize = getFittingFontSize(
-    t('controls.resume') + t('controls.end'),
-    contentWidth - PAIR_INSET,
+  const maxFontSize = Math.min(
+    maxSecondaryFontSize,
+    getFittingFontSize(
+      t('controls.resume') + t('controls.end'),
+      contentWidth - PAIR_INSET,
+    ),
   );
   const secondaryProps = {
     variant: 'secondary',

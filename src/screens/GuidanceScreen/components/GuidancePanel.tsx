@@ -24,11 +24,7 @@ export function GuidancePanel({view, onEnd}: GuidancePanelProps): ReactElement {
       )}
       <InstructionCard content={content} layout={layout} />
       <GuidanceDial content={content} />
-      <GuidanceControls
-        state={view.state}
-        contentWidth={layout.contentWidth}
-        onEnd={onEnd}
-      />
+      <GuidanceControls state={view.state} layout={layout} onEnd={onEnd} />
     </>
   );
 }

@@ -4,7 +4,10 @@ import {ScrollView, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {ScreenHeading} from '@/components/ScreenHeading';
-import {getFittingFontSize} from '@/theme/getFittingFontSize';
+import {
+  getFittingFontSize,
+  getFittingWordFontSize,
+} from '@/theme/getFittingFontSize';
 import {mergeClasses} from '@/theme/mergeClasses';
 import {getFontStyle} from '@/theme/typography';
 import {useTextScale} from '@/theme/useTextScale';
@@ -27,14 +30,21 @@ interface InstructionCardProps {
 /** The title and the large lines each keep one line of constant height; only the details wrap and scroll. */
 export function InstructionCard({
   content: {tone, icon, title, lines, details},
-  layout: {contentWidth, maxFontSize},
+  layout: {contentWidth, maxFontSize, maxSecondaryFontSize},
 }: InstructionCardProps): ReactElement {
-  const {textScale, isStacked} = useTextScale();
+  const {textScale, isLargeText, isStacked} = useTextScale();
   const {cardClassName, textColor, titleColor} = TONE_STYLES[tone];
   const innerWidth = contentWidth - 2 * CARD_INSET;
   const iconSize = isStacked ? LARGE_TEXT_ICON_SIZE : ICON_SIZE;
   const titleHeight = getFontStyle('title', textScale, maxFontSize).lineHeight;
   const {lineHeight} = getFontStyle('display', textScale, maxFontSize);
+  // Room for two lines and one detail in every state keeps the dial still.
+  const minHeight = isLargeText
+    ? undefined
+    : titleHeight +
+      2 * lineHeight +
+      getFontStyle('heading', textScale).lineHeight +
+      2 * CARD_INSET;
 
   function getMaxFontSize(text: string, width: number): number {
     return Math.min(maxFontSize, getFittingFontSize(text, width));
@@ -43,6 +53,7 @@ export function InstructionCard({
   return (
     <View
       testID="instruction-card"
+      style={{minHeight}}
       className={mergeClasses(
         'shrink rounded-[24px] border-4 px-3.5 py-3',
         cardClassName,
@@ -83,6 +94,10 @@ export function InstructionCard({
             key={index}
             variant="heading"
             color={textColor}
+            maxFontSize={Math.min(
+              maxSecondaryFontSize,
+              getFittingWordFontSize(detail, innerWidth),
+            )}
             className="pb-1">
             {detail}
           </AppText>

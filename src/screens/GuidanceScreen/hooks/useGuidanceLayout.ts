@@ -8,10 +8,15 @@ import {useTextScale} from '@/theme/useTextScale';
 const SCREEN_MARGIN = 16;
 const SHORT_SCREEN_HEIGHT = 700;
 const SHORT_SCREEN_MAX_FONT_SIZE = 64;
+/** Keeps the details and the controls visibly below the hour and distance. */
+const SHORT_SCREEN_MAX_SECONDARY_FONT_SIZE = 40;
 
 export interface GuidanceLayout {
   contentWidth: number;
+  /** For the title, the hour and the distance. */
   maxFontSize: number;
+  /** For the details and the controls. */
+  maxSecondaryFontSize: number;
   hasProgress: boolean;
 }
 
@@ -25,6 +30,9 @@ export function useGuidanceLayout(): GuidanceLayout {
   return {
     contentWidth: width - insets.left - insets.right - 2 * SCREEN_MARGIN,
     maxFontSize: isShortScreen ? SHORT_SCREEN_MAX_FONT_SIZE : Infinity,
+    maxSecondaryFontSize: isShortScreen
+      ? SHORT_SCREEN_MAX_SECONDARY_FONT_SIZE
+      : Infinity,
     hasProgress: isShortScreen ? !isLargeText : !isStacked,
   };
 }
