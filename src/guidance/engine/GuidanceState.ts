@@ -24,6 +24,8 @@ interface RouteProgress {
   match: RouteMatch | null;
   /** The walker's distance along the route. */
   offsetM: number;
+  /** How far the walker may be. Hazard calls use it, because a late call is worse than an early one. */
+  leadingOffsetM: number;
   /** From the last usable fix to the nearest point of the polyline. */
   routeDistanceM: number;
   track: TrackPoint[];
@@ -80,6 +82,7 @@ export function createRouteProgress(plan: GuidancePlan): RouteProgress {
     route: createGuidedRoute(plan.route),
     match: null,
     offsetM: 0,
+    leadingOffsetM: 0,
     routeDistanceM: 0,
     track: [],
     calledHazards: {},

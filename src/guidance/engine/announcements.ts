@@ -9,7 +9,8 @@ import {
 } from './Transition';
 import {getCurrentCrosswalk} from './curb';
 import {HAZARD_MARKS_M} from './hazards';
-import {CORNER_RADIUS_M} from './turns';
+import {getTurnPointer} from './instruction';
+import {CORNER_RADIUS_M, isTurnAhead} from './turns';
 
 /** Walked during one message. With a call due sooner, the message would be cut off. */
 const MESSAGE_LENGTH_M = 5;
@@ -72,16 +73,26 @@ export function announceProgress(transition: Transition): Transition {
   if (!isAnnounced && message === null) {
     return transition;
   }
-  const {instruction, route, offsetM} = state;
   const recorded = applyChanges(transition, {
-    announcedOffsetM: offsetM,
-    // A hazard or turn call does not say what comes after it.
-    announcedTargetIndex:
-      instruction.kind !== 'turn' && !hasMessage(transition, ['hazard', 'turn'])
-        ? getNextTarget(route, offsetM).index
-        : state.announcedTargetIndex,
+    announcedOffsetM: state.offsetM,
+    announcedTargetIndex: getAnnouncedTargetIndex(transition),
   });
   return message === null ? recorded : addMessage(recorded, message);
+}
+
+/** A hazard or turn call does not name the next target, unless the walker has already turned. */
+function getAnnouncedTargetIndex(transition: Transition): number {
+  const {state} = transition;
+  const {route, instruction} = state;
+  if (hasMessage(transition, ['turn'])) {
+    const turn = route.steps[state.calledTurnIndex];
+    return isTurnAhead(turn, getTurnPointer(state, turn).hour)
+      ? state.announcedTargetIndex
+      : getNextTarget(route, turn.offsetM).index;
+  }
+  return instruction.kind === 'turn' || hasMessage(transition, ['hazard'])
+    ? state.announcedTargetIndex
+    : getNextTarget(route, state.offsetM).index;
 }
 
 function getDueMessage(state: GuidanceState): GuidanceMessage | null {
@@ -109,18 +120,22 @@ function getDueMessage(state: GuidanceState): GuidanceMessage | null {
     : null;
 }
 
-function isCallImminent({route, offsetM}: GuidanceState): boolean {
-  const callOffsets = [
-    ...[...route.turns, route.pathEnd].map(
-      step => step.offsetM - CORNER_RADIUS_M,
-    ),
-    ...route.hazards.flatMap(step =>
-      HAZARD_MARKS_M.map(markM => step.offsetM - markM),
-    ),
-  ];
-  return callOffsets.some(
-    callOffsetM =>
-      callOffsetM > offsetM && callOffsetM - offsetM <= MESSAGE_LENGTH_M,
+function isCallImminent({
+  route,
+  offsetM,
+  leadingOffsetM,
+}: GuidanceState): boolean {
+  const isImminent = (distanceM: number): boolean =>
+    distanceM > 0 && distanceM <= MESSAGE_LENGTH_M;
+  return (
+    isImminent(
+      getNextTarget(route, offsetM).offsetM - CORNER_RADIUS_M - offsetM,
+    ) ||
+    route.hazards.some(step =>
+      HAZARD_MARKS_M.some(markM =>
+        isImminent(step.offsetM - markM - leadingOffsetM),
+      ),
+    )
   );
 }
 

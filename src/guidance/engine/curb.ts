@@ -6,6 +6,8 @@ import {type Transition, applyChanges} from './Transition';
 
 /** GPS drifts up to 15 m during a wait. A larger movement is real, whatever the reported speed. */
 const MAX_DRIFT_M = 20;
+/** After an early 10 m call, or a walk back, the turns that are farther from the curb are still called. */
+const CURB_RANGE_M = 11;
 const SUSTAINED_WALKING_FIX_COUNT = 3;
 /** Keeps the far side's turn from being called in the road. */
 const FAR_CURB_MARGIN_M = 1;
@@ -23,7 +25,7 @@ export function getCurrentCrosswalk(state: GuidanceState): Step | null {
         step.hazard === 'crosswalk' &&
         step.index > state.passedCrossingIndex &&
         state.calledHazards[step.index]?.markM === 10 &&
-        step.offsetM - state.offsetM <= MAX_DRIFT_M,
+        step.offsetM - state.offsetM <= CURB_RANGE_M,
     ) ?? null
   );
 }

@@ -9,6 +9,7 @@ import type {DestinationPointer} from '../Instruction';
 import {getHazardEndM, getRouteBearingDeg} from '../route/guidedRoute';
 import {getRelativeSide} from '../route/relativeSide';
 import {getCoordinatesAt} from '../route/routeLine';
+import {getMatchDistanceM} from '../route/routeMatcher';
 import {type GuidanceState, isDirecting, isTracking} from './GuidanceState';
 import {
   type Transition,
@@ -57,7 +58,7 @@ export function detectArrival(transition: Transition): Transition {
   const isOnEarlierLeg =
     route.pathEnd.offsetM - state.offsetM > FINAL_STRETCH_M &&
     state.routeDistanceM < distanceM &&
-    match.distanceM < ARRIVAL_RADIUS_M * 2;
+    getMatchDistanceM(match) < ARRIVAL_RADIUS_M * 2;
   if (distanceM > ARRIVAL_RADIUS_M + ARRIVAL_TOLERANCE_M || isOnEarlierLeg) {
     return transition;
   }

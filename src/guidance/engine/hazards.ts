@@ -87,9 +87,9 @@ export function callSideStreets(transition: Transition): Transition {
 }
 
 function isWithinMark(
-  {offsetM}: GuidanceState,
+  {leadingOffsetM}: GuidanceState,
   step: Step,
   markM: number,
 ): boolean {
-  return step.offsetM - offsetM <= markM + MARK_TOLERANCE_M;
+  return step.offsetM - leadingOffsetM <= markM + MARK_TOLERANCE_M;
 }

@@ -26,8 +26,8 @@ export function getHazardInstruction(
   state: GuidanceState,
   step: Step,
 ): Extract<Instruction, {kind: 'hazard'}> {
-  const distanceM = step.offsetM - state.offsetM;
-  const isReached = distanceM <= CORNER_RADIUS_M;
+  const distanceM = Math.max(0, step.offsetM - state.leadingOffsetM);
+  const isReached = step.offsetM - state.offsetM <= CORNER_RADIUS_M;
   return {
     kind: 'hazard',
     step,

@@ -1,7 +1,8 @@
 import {FIX_TIMEOUT_MS, isFixUsable} from '@/position/fixQuality';
 import type {LocationFix} from '@/services/sensors';
 
-import {projectOntoLine} from '../route/routeLine';
+import {advanceLeadingOffset} from '../route/leadingOffset';
+import {getDistanceToLineM} from '../route/routeLine';
 import {
   type RouteMatch,
   advanceMatch,
@@ -13,6 +14,8 @@ import {type Transition, applyChanges, createSpeech} from './Transition';
 import {isWaitingAtCurb} from './curb';
 import {advanceMotion} from './motion';
 import {extendTrack} from './walkedTrack';
+
+const MAX_RECKONING_MS = 3000;
 
 /** Takes in a fix. One that is old or inaccurate changes nothing but the certainty. */
 export function acceptFix(
@@ -35,7 +38,7 @@ export function locateOnRoute(transition: Transition): Transition {
   if (fix === null) {
     return transition;
   }
-  const routeDistanceM = projectOntoLine(route.line, fix).distanceM;
+  const routeDistanceM = getDistanceToLineM(route.line, fix);
   const isAwayFromStart =
     state.plan.hasCustomStart &&
     state.match === null &&
@@ -53,7 +56,8 @@ export function locateOnRoute(transition: Transition): Transition {
   });
   return applyChanges(transition, {
     match,
-    offsetM: match.offsetM,
+    offsetM: match.best.offsetM,
+    leadingOffsetM: getLeadingOffsetM(state, match, fix),
     routeDistanceM,
     track,
     // A walker who reaches a custom start has not heard the road's name yet.
@@ -83,6 +87,25 @@ function getMatch(state: GuidanceState, fix: LocationFix): RouteMatch {
   return isWaitingAtCurb(state, fix)
     ? holdMatch(line, state.match, fix)
     : advanceMatch(line, state.match, fix);
+}
+
+function getLeadingOffsetM(
+  state: GuidanceState,
+  match: RouteMatch,
+  fix: LocationFix,
+): number {
+  const matchedOffsetM = match.best.offsetM;
+  const elapsedMs = fix.timestampMs - (state.match?.timestampMs ?? -Infinity);
+  // One speed says nothing about a gap in the fixes.
+  if (elapsedMs > MAX_RECKONING_MS) {
+    return matchedOffsetM;
+  }
+  const elapsedS = state.motion.stop === null ? elapsedMs / 1000 : 0;
+  return advanceLeadingOffset(
+    state.route.line,
+    {previousM: state.leadingOffsetM, matchedOffsetM, elapsedS},
+    fix,
+  );
 }
 
 function loseLocation(transition: Transition): Transition {

@@ -46,7 +46,9 @@ export function trackHeadingRecovery(transition: Transition): Transition {
     return transition;
   }
   if (conditions.headingDeg === null) {
-    return applyChanges(transition, {headingLoss: {recoveredAtMs: null}});
+    return headingLoss.recoveredAtMs === null
+      ? transition
+      : applyChanges(transition, {headingLoss: {recoveredAtMs: null}});
   }
   if (motion.stop !== null) {
     const isAtCurb = getCurrentCrosswalk(state) !== null;
@@ -62,28 +64,39 @@ export function trackHeadingRecovery(transition: Transition): Transition {
   });
 }
 
+export function recordVibration(transition: Transition): Transition {
+  const {state, effects} = transition;
+  return effects.some(({type}) => type === 'vibrate')
+    ? applyChanges(transition, {lastVibrationMs: state.conditions.nowMs})
+    : transition;
+}
+
+export function awaitAlignment(transition: Transition): Transition {
+  return hasMessage(transition, ['route', 'turn'])
+    ? applyChanges(transition, {
+        alignmentEndM: transition.state.offsetM + ALIGNMENT_RANGE_M,
+      })
+    : transition;
+}
+
 /** After Start, a turn or a reroute, one short vibration marks the moment of facing along the route. */
 export function confirmAlignment(transition: Transition): Transition {
-  const {state, effects} = transition;
-  const {nowMs} = state.conditions;
-  const current = applyChanges(transition, {
-    lastVibrationMs: effects.some(({type}) => type === 'vibrate')
-      ? nowMs
-      : state.lastVibrationMs,
-    alignmentEndM: hasMessage(transition, ['route', 'turn'])
-      ? state.offsetM + ALIGNMENT_RANGE_M
-      : state.alignmentEndM,
-  });
-  const {alignmentEndM, lastVibrationMs} = current.state;
+  const {state} = transition;
+  const {alignmentEndM, lastVibrationMs, conditions} = state;
   if (alignmentEndM === null || !isDirecting(state)) {
-    return current;
+    return transition;
   }
   if (state.offsetM > alignmentEndM || isAtCrossing(state)) {
-    return applyChanges(current, {alignmentEndM: null});
+    return applyChanges(transition, {alignmentEndM: null});
   }
-  return isAligned(state) && nowMs - lastVibrationMs >= VIBRATION_GAP_MS
-    ? applyChanges(current, {alignmentEndM: null}, createVibration('aligned'))
-    : current;
+  return isAligned(state) &&
+    conditions.nowMs - lastVibrationMs >= VIBRATION_GAP_MS
+    ? applyChanges(
+        transition,
+        {alignmentEndM: null},
+        createVibration('aligned'),
+      )
+    : transition;
 }
 
 function isAtCrossing(state: GuidanceState): boolean {

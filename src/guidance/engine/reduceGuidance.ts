@@ -26,7 +26,9 @@ import {updateInstruction} from './instruction';
 import {acceptFix, checkFixTimeout, getFixDeadlineMs} from './location';
 import {detectDeviation} from './offRoute';
 import {
+  awaitAlignment,
   confirmAlignment,
+  recordVibration,
   reportHeadingLoss,
   trackHeadingRecovery,
 } from './orientation';
@@ -54,6 +56,8 @@ const RULES: Rule[] = [
   announceBriefing,
   announceProgress,
   reportHeadingLoss,
+  recordVibration,
+  awaitAlignment,
   confirmAlignment,
 ];
 

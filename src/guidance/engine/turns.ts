@@ -1,4 +1,4 @@
-import type {Step} from '@gilnoon/domain';
+import type {Maneuver, Step} from '@gilnoon/domain';
 
 import {getNextTarget} from '../route/guidedRoute';
 import {type GuidanceState, isDirecting} from './GuidanceState';
@@ -16,6 +16,20 @@ export const CORNER_RADIUS_M = 3;
 const LATE_TURN_M = 10;
 /** A walker who has gone back this far before a called turn hears it again. */
 const RETREAT_M = 15;
+
+/** The hours at which a turn still lies to its own side of the walker. */
+const TURN_HOURS: Partial<Record<Maneuver, number[]>> = {
+  slight_right: [1, 2, 3],
+  right: [1, 2, 3, 4, 5],
+  uturn: [4, 5, 6, 7, 8],
+  left: [7, 8, 9, 10, 11],
+  slight_left: [9, 10, 11],
+};
+
+/** False if `hour`, the direction of the new leg, shows that the walker has already turned or faces another way. */
+export function isTurnAhead({maneuver}: Step, hour: number | null): boolean {
+  return hour === null || (TURN_HOURS[maneuver]?.includes(hour) ?? false);
+}
 
 export function isTurnPassed(state: GuidanceState, turn: Step): boolean {
   const nextTargetM = getNextTarget(state.route, turn.offsetM).offsetM;

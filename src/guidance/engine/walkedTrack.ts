@@ -7,7 +7,7 @@ import {
 
 /** Wide enough that a walker who retraces the track is recognized despite GPS error. */
 const POINT_SPACING_M = 6;
-const MAX_POINT_COUNT = 50;
+const MAX_POINT_COUNT = 30;
 /** The ground between two points that are farther apart was not seen to be walked. */
 const MAX_GAP_M = 15;
 /** A point this near the route counts as on it. */

@@ -1,5 +1,5 @@
 import type {GuidedRoute} from './guidedRoute';
-import {getCoordinatesAt, projectOntoLine} from './routeLine';
+import {getCoordinatesAt, getDistanceToLineM} from './routeLine';
 
 const SAMPLE_INTERVAL_M = 10;
 /** Less than the width of a street, so that the opposite sidewalk counts as different. */
@@ -16,7 +16,7 @@ export function hasSameStreets(
     offsetM += SAMPLE_INTERVAL_M
   ) {
     const position = getCoordinatesAt(next.line, offsetM);
-    if (projectOntoLine(previous.line, position).distanceM > TOLERANCE_M) {
+    if (getDistanceToLineM(previous.line, position) > TOLERANCE_M) {
       return false;
     }
   }

@@ -22,7 +22,15 @@ export interface RouteLine {
   lengthM: number;
 }
 
-export interface Projection {
+interface SearchOptions {
+  expectedOffsetM?: number;
+  /** Each meter between a point's offset and `expectedOffsetM` adds this much to its distance. */
+  penaltyRatio?: number;
+  /** Segments farther than this from `expectedOffsetM` are skipped. */
+  rangeM?: number;
+}
+
+interface Projection {
   offsetM: number;
   distanceM: number;
 }
@@ -32,7 +40,8 @@ export function createRouteLine(polyline: Coordinates[]): RouteLine {
   let lengthM = 0;
   const vertices = polyline.map((position, index) => {
     lengthM += getDistanceM(polyline[Math.max(0, index - 1)], position);
-    return {...toPlanePoint({origin}, position), offsetM: lengthM};
+    const {x, y} = toPlanePoint({origin}, position);
+    return {x, y, offsetM: lengthM};
   });
   return {origin, vertices, lengthM};
 }
@@ -97,30 +106,46 @@ export function getChordBearingDeg(
   return normalizeDegrees(toDegrees(Math.atan2(to.x - from.x, to.y - from.y)));
 }
 
-/** Returns the nearest point of the line. `getPenaltyM` makes some offsets count as farther than they are. */
-export function projectOntoLine(
+export function getDistanceToLineM(
   line: RouteLine,
   position: Coordinates,
-  getPenaltyM: (offsetM: number) => number = () => 0,
+): number {
+  return projectOntoLine(line, toPlanePoint(line, position)).distanceM;
+}
+
+/** Returns the nearest point of the line. */
+export function projectOntoLine(
+  {vertices}: RouteLine,
+  {x, y}: PlanePoint,
+  {
+    expectedOffsetM = 0,
+    penaltyRatio = 0,
+    rangeM = Infinity,
+  }: SearchOptions = {},
 ): Projection {
-  const {x, y} = toPlanePoint(line, position);
   let nearest = {offsetM: 0, distanceM: Infinity};
   let lowestCostM = Infinity;
-  for (let index = 1; index < line.vertices.length; index++) {
-    const from = line.vertices[index - 1];
-    const to = line.vertices[index];
+  for (let index = 1; index < vertices.length; index++) {
+    const from = vertices[index - 1];
+    const to = vertices[index];
+    if (
+      to.offsetM < expectedOffsetM - rangeM ||
+      from.offsetM > expectedOffsetM + rangeM
+    ) {
+      continue;
+    }
     const segmentX = to.x - from.x;
     const segmentY = to.y - from.y;
     const ratio = getClampedRatio(
       (x - from.x) * segmentX + (y - from.y) * segmentY,
-      segmentX ** 2 + segmentY ** 2,
+      segmentX * segmentX + segmentY * segmentY,
     );
     const offsetM = from.offsetM + (to.offsetM - from.offsetM) * ratio;
-    const distanceM = Math.hypot(
-      from.x + segmentX * ratio - x,
-      from.y + segmentY * ratio - y,
-    );
-    const costM = distanceM + getPenaltyM(offsetM);
+    const gapX = from.x + segmentX * ratio - x;
+    const gapY = from.y + segmentY * ratio - y;
+    const distanceM = Math.sqrt(gapX * gapX + gapY * gapY);
+    const costM =
+      distanceM + Math.abs(offsetM - expectedOffsetM) * penaltyRatio;
     if (costM < lowestCostM) {
       lowestCostM = costM;
       nearest = {offsetM, distanceM};

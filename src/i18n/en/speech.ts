@@ -19,12 +19,19 @@ export default {
     awayFromStart:
       'The route starts {{distance}} away. Directions begin when you reach it.',
     unmappedStart: 'The way to the path is not mapped.',
-    street: 'Follow {{street}}.',
-    streetWithSide: 'Follow {{street}} with traffic $t(speech:side.{{side}}).',
-    side: 'Keep traffic $t(speech:side.{{side}}).',
-    later: 'After that: {{sentence}}',
     shared_street: 'Shared with cars.',
     underground: 'Underground passage. Location may be lost.',
+  },
+  street: {
+    name: 'Follow {{street}}.',
+    nameAndSide: 'Follow {{street}} with traffic $t(speech:side.{{side}}).',
+    side: 'Keep traffic $t(speech:side.{{side}}).',
+  },
+  laterStreet: {
+    name: 'It leads to {{street}}.',
+    nameAndSide:
+      'It leads to {{street}}, with traffic $t(speech:side.{{side}}).',
+    side: 'After it, traffic is $t(speech:side.{{side}}).',
   },
   side: {
     ahead: 'ahead',
@@ -35,6 +42,8 @@ export default {
   walk: {
     withHour: '{{pointer}}, then {{next}}.',
     withoutHour: 'Continue {{pointer}}, then {{next}}.',
+    progressWithHour: '{{pointer}}.',
+    progressWithoutHour: 'Continue {{pointer}}.',
     wrongWay:
       'You are walking away from the destination. The route is behind you.',
   },
@@ -89,7 +98,7 @@ export default {
     ahead: '{{hazard}} in {{distance}}, straight ahead.',
     onSide: '{{hazard}} in {{distance}}, $t(speech:side.{{side}}).',
     afterTurn: '{{hazard}} in {{distance}}, after the route turns {{bend}}.',
-    afterHazard: '{{hazard}} after that, in {{distance}}.',
+    afterHazard: '{{hazard}} further on, in {{distance}}.',
     onRoute: '{{hazard}} on the route, in {{distance}}.',
     hereAtHour: '{{hazard}} here, at {{hour}}.',
     here: '{{hazard}} here.',

@@ -20,13 +20,19 @@ export default {
     awayFromStart:
       '출발지까지 {{distance}} 떨어져 있습니다. 경로에 들어서면 안내합니다.',
     unmappedStart: '길까지 가는 구간은 지도에 없습니다.',
-    street: '{{streetObject}} 따라가세요.',
-    streetWithSide:
-      '차도를 $t(speech:side.{{side}})에 두고 {{streetObject}} 따라가세요.',
-    side: '차도를 $t(speech:side.{{side}})에 두고 가세요.',
-    later: '그다음 {{sentence}}',
     shared_street: '차가 함께 다니는 길입니다.',
     underground: '지하 통로입니다. 위치를 놓칠 수 있습니다.',
+  },
+  street: {
+    name: '{{streetObject}} 따라가세요.',
+    nameAndSide:
+      '차도를 $t(speech:side.{{side}})에 두고 {{streetObject}} 따라가세요.',
+    side: '차도를 $t(speech:side.{{side}})에 두고 가세요.',
+  },
+  laterStreet: {
+    name: '그다음은 {{street}}입니다.',
+    nameAndSide: '그다음은 {{street}}, 차도는 $t(speech:side.{{side}})입니다.',
+    side: '그다음 길에서 차도는 $t(speech:side.{{side}})입니다.',
   },
   side: {
     ahead: '앞쪽',
@@ -37,6 +43,8 @@ export default {
   walk: {
     withHour: '{{hour}}으로 {{distance}} 간 뒤, {{next}}입니다.',
     withoutHour: '{{distance}} 더 간 뒤, {{next}}입니다.',
+    progressWithHour: '{{pointer}}.',
+    progressWithoutHour: '{{pointer}} 더 가세요.',
     wrongWay: '반대로 가고 있습니다. 경로는 뒤쪽입니다.',
   },
   next: {

@@ -25,9 +25,14 @@ import {
   composeWayBack,
 } from './instructionPhrases';
 import {joinSentences} from './joinSentences';
-import {composePathChange, composeRoad, composeTurn} from './routePhrases';
+import {
+  composePathChange,
+  composeProgress,
+  composeRoad,
+  composeTurn,
+} from './routePhrases';
 
-/** A turn this near is spoken before the route's introduction. */
+/** A turn this near is spoken before the introduction of a new route. */
 const URGENT_TURN_M = 15;
 
 /** Returns the words for `message` in the present `state`, or `null` if it no longer applies. */
@@ -118,7 +123,11 @@ function getText(
         isOnPath(state) && composeRoad(i18n, state),
       ),
     )
-    .with({type: 'progress'}, () => composeInstruction(i18n, state))
+    .with({type: 'progress'}, () =>
+      instruction.kind === 'walk'
+        ? composeProgress(i18n, state)
+        : composeInstruction(i18n, state),
+    )
     .with({type: 'wrong_way'}, () =>
       joinSentences(
         i18n.t('speech:walk.wrongWay'),
@@ -175,7 +184,9 @@ function composeIntroduction(
     return opening;
   }
   const action = composeInstruction(i18n, state);
-  return instruction.kind === 'walk' && instruction.distanceM <= URGENT_TURN_M
+  return introduction === 'rerouted' &&
+    instruction.kind === 'walk' &&
+    instruction.distanceM <= URGENT_TURN_M
     ? joinSentences(action, opening)
     : joinSentences(opening, action);
 }

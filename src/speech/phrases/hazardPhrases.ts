@@ -2,6 +2,7 @@ import type {i18n as I18n} from 'i18next';
 
 import type {HazardCall} from '@/guidance/engine/GuidanceMessage';
 import {type GuidanceState, isDirecting} from '@/guidance/engine/GuidanceState';
+import {getCurrentCrosswalk} from '@/guidance/engine/curb';
 import {isHazardPassed} from '@/guidance/engine/hazards';
 import {getHazardInstruction} from '@/guidance/engine/instruction';
 import {CORNER_RADIUS_M} from '@/guidance/engine/turns';
@@ -73,7 +74,7 @@ export function composeHazardPosition(
   step: Step,
 ): string {
   const {hour, side, isReached} = getHazardInstruction(state, step);
-  const distanceM = step.offsetM - state.offsetM;
+  const distanceM = step.offsetM - state.leadingOffsetM;
   const values = {
     hazard: getHazardName(i18n, step),
     distance: formatSpokenDistance(i18n, distanceM),
@@ -122,12 +123,14 @@ export function composeHazardPosition(
 }
 
 /** Returns the hazard, or else the turn, that the walker reaches before `step`. */
-function getEarlierStep(
-  {route, offsetM}: GuidanceState,
-  step: Step,
-): Step | null {
-  const earlierSteps = route.targets.filter(
-    target => target.offsetM > offsetM && target.index < step.index,
+function getEarlierStep(state: GuidanceState, step: Step): Step | null {
+  const crosswalk = getCurrentCrosswalk(state);
+  // At a curb, a call about the next hazard must not pass for a description of this crosswalk.
+  if (crosswalk !== null && crosswalk.index < step.index) {
+    return crosswalk;
+  }
+  const earlierSteps = state.route.targets.filter(
+    target => target.offsetM > state.offsetM && target.index < step.index,
   );
   return (
     earlierSteps.find(({hazard}) => hazard !== 'none') ??

@@ -6,8 +6,10 @@ import {
   getTurnPointer,
   getWalkInstruction,
 } from '@/guidance/engine/instruction';
+import {isTurnAhead} from '@/guidance/engine/turns';
 import {
   getDirectedStartM,
+  getHazardEndM,
   getLegAt,
   getNextTarget,
 } from '@/guidance/route/guidedRoute';
@@ -20,24 +22,30 @@ import {
   formatSpokenPointer,
 } from '../spokenUnits';
 import {joinSentences} from './joinSentences';
-import {type Bend, getBend, getHazardName, getTargetName} from './stepNames';
+import {getBend, getHazardName, getTargetName} from './stepNames';
 
 /** A leg this short leaves no time for an instruction of its own, so the turn announces what ends it. */
 const SHORT_LEG_M = 12;
 
-/** The hours at which a turn still lies to its own side of the walker. */
-const BEND_HOURS: Record<Bend, number[]> = {
-  slight_right: [1, 2, 3],
-  right: [1, 2, 3, 4, 5],
-  uturn: [4, 5, 6, 7, 8],
-  left: [7, 8, 9, 10, 11],
-  slight_left: [9, 10, 11],
-};
+/** Farther from its target, a progress message leaves out what comes next. */
+const PREVIEW_DISTANCE_M = 60;
 
 /** Returns "12 o'clock, 25 meters, then turn right." */
 export function composeWalk(i18n: I18n, state: GuidanceState): string {
   const instruction = getWalkInstruction(state);
   return composeLeg(i18n, state, instruction, instruction.nextStep);
+}
+
+/** Returns "12 o'clock, 250 meters." */
+export function composeProgress(i18n: I18n, state: GuidanceState): string {
+  const instruction = getWalkInstruction(state);
+  if (instruction.distanceM <= PREVIEW_DISTANCE_M) {
+    return composeWalk(i18n, state);
+  }
+  return i18n.t(
+    `speech:walk.${instruction.hour === null ? 'progressWithoutHour' : 'progressWithHour'}`,
+    {pointer: formatSpokenPointer(i18n, instruction)},
+  );
 }
 
 /** Returns "Turn right, 3 o'clock." */
@@ -51,8 +59,11 @@ export function composeTurn(
   const next = getNextTarget(state.route, step.offsetM);
   const {hour, distanceM} = pointer;
   // "Turn right" to someone who has already turned would make them turn twice.
-  if (bend === null || (hour !== null && !BEND_HOURS[bend].includes(hour))) {
-    return composeLeg(i18n, state, pointer, next);
+  if (bend === null || !isTurnAhead(step, hour)) {
+    return joinSentences(
+      composeLeg(i18n, state, pointer, next),
+      composePathChange(i18n, state, step),
+    );
   }
   const turn = i18n.t(`speech:turn.${bend}`);
   return joinSentences(
@@ -76,20 +87,17 @@ export function composeTurn(
 /** Names the road and the side of its traffic, by which the walker can tell a wrong sidewalk. */
 export function composeRoad(i18n: I18n, state: GuidanceState): string {
   const {route, offsetM} = state;
-  // A crossing has no side, so the leg after it is described.
-  const leg =
-    route.steps
-      .slice(getLegAt(route, Math.max(offsetM, route.pathStartM)).index)
-      .find(({hazard}) => hazard !== 'crosswalk') ?? route.pathEnd;
-  const isLater = leg.offsetM > Math.max(offsetM, getDirectedStartM(route));
-  const street = composeStreet(i18n, leg);
+  const leg = getLegAt(route, Math.max(offsetM, route.pathStartM));
+  // The path fields of a crosswalk describe its far side.
+  const legStartM =
+    leg.hazard === 'crosswalk' ? getHazardEndM(leg) : leg.offsetM;
+  const isLater = legStartM > Math.max(offsetM, getDirectedStartM(route));
+
   return joinSentences(
     offsetM < route.pathStartM &&
       getDirectedStartM(route) === 0 &&
       i18n.t('speech:route.unmappedStart'),
-    street !== null && isLater
-      ? i18n.t('speech:route.later', {sentence: street})
-      : street,
+    composeStreet(i18n, leg, isLater ? 'laterStreet' : 'street'),
     composePathWarning(i18n, leg),
   );
 }
@@ -98,10 +106,11 @@ export function composeRoad(i18n: I18n, state: GuidanceState): string {
 export function composePathChange(
   i18n: I18n,
   {route, offsetM}: GuidanceState,
+  leg: Step = getLegAt(route, offsetM),
 ): string | null {
-  const leg = getLegAt(route, offsetM);
   const previousLeg: Step | undefined = route.steps[leg.index - 1];
-  return previousLeg?.pathKind === leg.pathKind
+  return previousLeg?.pathKind === leg.pathKind ||
+    previousLeg?.pathKind === 'approach'
     ? null
     : composePathWarning(i18n, leg);
 }
@@ -128,11 +137,12 @@ function composeLeg(
 function composeStreet(
   i18n: I18n,
   {streetName, roadSide: side}: Step,
+  group: 'street' | 'laterStreet',
 ): string | null {
   if (streetName === null) {
-    return side && i18n.t('speech:route.side', {side});
+    return side && i18n.t(`speech:${group}.side`, {side});
   }
-  return i18n.t(`speech:route.${side === null ? 'street' : 'streetWithSide'}`, {
+  return i18n.t(`speech:${group}.${side === null ? 'name' : 'nameAndSide'}`, {
     street: streetName,
     streetObject: appendParticle(streetName, '을/를'),
     side,
