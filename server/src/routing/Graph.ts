@@ -9,6 +9,10 @@ export type EdgeKind =
   | 'redundant_sidewalk'
   /** A short inferred link that attaches the end of a crossing or a path to a sidewalk. */
   | 'connector'
+  /** A mapped sidewalk drawn within the tagged lanes of its road, so one of the two is wrong. */
+  | 'doubtful_sidewalk'
+  /** The inferred platform of a bus stop in the median. */
+  | 'platform'
   | 'footway'
   | 'trail'
   | 'indoor'

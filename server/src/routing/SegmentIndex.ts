@@ -19,14 +19,12 @@ export class SegmentIndex {
 
   constructor(lines: Point[][]) {
     this.segments = lines.flatMap((points, lineIndex) =>
-      points
-        .slice(1)
-        .map((to, pointIndex) => ({
-          lineIndex,
-          pointIndex,
-          from: points[pointIndex],
-          to,
-        })),
+      points.slice(1).map((to, pointIndex) => ({
+        lineIndex,
+        pointIndex,
+        from: points[pointIndex],
+        to,
+      })),
     );
     this.tree =
       this.segments.length > 0 ? new Flatbush(this.segments.length) : null;

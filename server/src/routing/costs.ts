@@ -11,6 +11,10 @@ export const COSTS = {
     inferred_sidewalk: 1.08,
     /** Parked and moving vehicles. */
     shared_street: 1.2,
+    /** Of two lines that disagree, the one farther from the traffic is the safer guess. */
+    doubtful_sidewalk: 1.3,
+    /** Only for reaching its bus stop: it is narrow, with traffic on both sides. */
+    platform: 3,
     /** Can be unpaved, or shared with bicycles. */
     trail: 1.4,
     /** Inferred, and often across open ground. */

@@ -7,6 +7,7 @@ import {createPathFinder} from './createPathFinder';
 import {createSnapper} from './createSnapper';
 import {toPoint} from './plane';
 import {buildSteps, createArrivalStep} from './steps/buildSteps';
+import {STEP_PHRASES} from './steps/stepPhrases';
 import {traceWalk} from './traceWalk';
 
 /** Positions this near each other are the same position. */
@@ -20,7 +21,7 @@ function createArrivalRoute({
   const arrival = createArrivalStep(
     0,
     {lat: destination.lat, lon: destination.lon, offsetM: 0},
-    language,
+    STEP_PHRASES[language].arrive,
   );
   return {
     polyline: [start, destination],
@@ -62,7 +63,13 @@ export function createRouter(graph: Graph): Router {
       const {coordinates, lengthM} = walk.polyline;
       return {
         // The exact requested positions replace their projected copies.
-        polyline: [query.start, ...coordinates.slice(1, -1), query.destination],
+        polyline: [
+          snaps[0].isLinked ? query.start : coordinates[0],
+          ...coordinates.slice(1, -1),
+          snaps[1].isLinked
+            ? query.destination
+            : coordinates[coordinates.length - 1],
+        ],
         distanceM: lengthM,
         durationS: getDurationS(lengthM, steps),
         steps,

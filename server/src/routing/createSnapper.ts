@@ -1,6 +1,7 @@
 import type {EdgeKind, Graph, GraphEdge} from './Graph';
-import {SegmentIndex} from './SegmentIndex';
+import {type Segment, SegmentIndex} from './SegmentIndex';
 import {findComponents} from './findComponents';
+import {MEDIAN_RADIUS_M, locateInRoadway} from './locateInRoadway';
 import {
   type Point,
   doSegmentsIntersect,
@@ -8,20 +9,22 @@ import {
   projectOntoSegment,
 } from './plane';
 
-/** A position on an edge, linked to a requested position by a straight line. */
+/** The position on an edge where a route begins or ends. */
 export interface Snap {
   edgeIndex: number;
   /** `point` lies between this point of the edge and the next. */
   pointIndex: number;
   point: Point;
-  /** The length of the link, plus the penalties below. */
+  /** The distance to the requested position, plus the penalties below. */
   scoreM: number;
+  /** False when the requested position lies among the lanes of a road: no link may lead there. */
+  isLinked: boolean;
 }
 
 export type Snapper = (start: Point, destination: Point) => [Snap, Snap] | null;
 
 /** Most positions lie within the first radius. Beyond the last there is no route. */
-const SEARCH_RADII_M = [30, 150];
+const SEARCH_RADII_M = [25, 60, 150];
 /** A wall probably has a gate somewhere, but a link that crosses none is better. */
 const BARRIER_PENALTY_M = 60;
 /** A bridge or a deck near a position is more likely above it than under its feet. */
@@ -40,6 +43,11 @@ const KIND_PENALTIES_M: Partial<Record<EdgeKind, number>> = {
   parking_aisle: 5,
 };
 
+/** A position between the carriageways that has a path this near is on an island or a platform. */
+const ISLAND_RADIUS_M = 8;
+/** Keeps a position among the lanes from snapping to a distant path. */
+const MAX_UNLINKED_DISTANCE_M = 45;
+
 function isSnappable({kind, level}: GraphEdge): boolean {
   return level !== 'underground' && !EXCLUDED_KINDS.includes(kind);
 }
@@ -53,10 +61,20 @@ export function createSnapper({edges, obstacles}: Graph): Snapper {
   const obstacleSegments = new SegmentIndex(
     obstacles.map(obstacle => obstacle.points),
   );
+  const isRoad = ({lineIndex}: Segment): boolean =>
+    obstacles[lineIndex].kind === 'road';
+  const isBarrier = ({lineIndex}: Segment): boolean =>
+    obstacles[lineIndex].kind === 'barrier';
 
-  /** Returns the best snap of each component that scores at most `radiusM`. */
-  function findSnaps(position: Point, radiusM: number): Map<number, Snap> {
-    const nearbyObstacles = obstacleSegments.findNear(position, radiusM);
+  /** Returns the best snap of each component that scores less than `radiusM`. */
+  function findSnaps(
+    position: Point,
+    radiusM: number,
+    isLinked: boolean,
+  ): Map<number, Snap> {
+    const nearbyObstacles = obstacleSegments
+      .findNear(position, radiusM)
+      .filter(segment => isLinked || !isRoad(segment));
     const candidates = edgeSegments
       .findNear(position, radiusM)
       .map(({lineIndex, pointIndex, from, to}): Snap => {
@@ -69,6 +87,7 @@ export function createSnapper({edges, obstacles}: Graph): Snapper {
           edgeIndex: lineIndex,
           pointIndex,
           point,
+          isLinked,
           scoreM: getPlanarDistanceM(position, point) + penaltyM,
         };
       });
@@ -78,29 +97,46 @@ export function createSnapper({edges, obstacles}: Graph): Snapper {
     for (const candidate of candidates) {
       const component = components[candidate.edgeIndex];
       const maxScoreM = snaps.get(component)?.scoreM ?? radiusM;
-      if (candidate.scoreM >= maxScoreM) {
+      if (
+        candidate.scoreM >= maxScoreM ||
+        (!isLinked && edges[candidate.edgeIndex].kind === 'platform')
+      ) {
         continue;
       }
-      const crossedKinds = nearbyObstacles
-        .filter(({from, to}) =>
-          doSegmentsIntersect(position, candidate.point, from, to),
-        )
-        .map(({lineIndex}) => obstacles[lineIndex].kind);
-      const scoreM = candidate.scoreM + crossedKinds.length * BARRIER_PENALTY_M;
-      if (
-        crossedKinds.every(kind => kind === 'barrier') &&
-        scoreM < maxScoreM
-      ) {
+      const crossed = nearbyObstacles.filter(({from, to}) =>
+        doSegmentsIntersect(position, candidate.point, from, to),
+      );
+      const scoreM = candidate.scoreM + crossed.length * BARRIER_PENALTY_M;
+      if (crossed.every(isBarrier) && scoreM < maxScoreM) {
         snaps.set(component, {...candidate, scoreM});
       }
     }
     return snaps;
   }
 
+  function findPositionSnaps(
+    position: Point,
+    radiusM: number,
+  ): Map<number, Snap> {
+    const location = locateInRoadway(
+      position,
+      obstacleSegments.findNear(position, MEDIAN_RADIUS_M).filter(isRoad),
+    );
+    if (location === null) {
+      return findSnaps(position, radiusM, true);
+    }
+    const islandSnaps =
+      location === 'median' ? findSnaps(position, ISLAND_RADIUS_M, true) : [];
+    return new Map([
+      ...findSnaps(position, Math.min(radiusM, MAX_UNLINKED_DISTANCE_M), false),
+      ...islandSnaps,
+    ]);
+  }
+
   return (start, destination) => {
     for (const radiusM of SEARCH_RADII_M) {
-      const destinationSnaps = findSnaps(destination, radiusM);
-      const pairs = [...findSnaps(start, radiusM)].flatMap(
+      const destinationSnaps = findPositionSnaps(destination, radiusM);
+      const pairs = [...findPositionSnaps(start, radiusM)].flatMap(
         ([component, startSnap]): [Snap, Snap][] => {
           const destinationSnap = destinationSnaps.get(component);
           return destinationSnap ? [[startSnap, destinationSnap]] : [];

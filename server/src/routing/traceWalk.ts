@@ -18,6 +18,8 @@ export interface Leg {
 export interface Walk {
   polyline: Polyline;
   legs: Leg[];
+  /** True when the destination lies among the lanes of a road, so the walk ends on the path beside it. */
+  endsBesideRoadway: boolean;
 }
 
 export interface SnappedPosition {
@@ -46,7 +48,9 @@ export function traceWalk(
   start: SnappedPosition,
   destination: SnappedPosition,
 ): Walk {
-  const polyline = new Polyline(start.position);
+  const polyline = new Polyline(
+    start.snap.isLinked ? start.position : start.snap.point,
+  );
   polyline.appendPoint(start.snap.point);
   const legs = path.map(({edgeIndex, isReversed}, index): Leg => {
     const edge = graph.edges[edgeIndex];
@@ -65,6 +69,8 @@ export function traceWalk(
         null);
     return {edge, isReversed, startM, endM: polyline.lengthM, endNode};
   });
-  polyline.appendPoint(destination.position);
-  return {polyline, legs};
+  if (destination.snap.isLinked) {
+    polyline.appendPoint(destination.position);
+  }
+  return {polyline, legs, endsBesideRoadway: !destination.snap.isLinked};
 }

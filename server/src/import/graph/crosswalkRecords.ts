@@ -12,9 +12,10 @@ export const CONFLATION_RADIUS_M = 12;
  */
 export const BUILD_CROSSWALK_RECORDS = `
   CREATE TEMP TABLE walk_center_line AS
-  SELECT true AS is_major, NULL AS kind, is_link, name, name_en, offset_m, bearing, geom FROM walk_road_segment
+  SELECT true AS is_major, NULL AS kind, is_link, name, name_en, offset_m, min_half_width_m, bearing, geom
+  FROM walk_road_segment
   UNION ALL
-  SELECT false, kind, false, name, name_en, 0, pg_temp.get_bearing(segment.geom), segment.geom
+  SELECT false, kind, false, name, name_en, 0, 0, pg_temp.get_bearing(segment.geom), segment.geom
   FROM walk_path_way AS way, ST_DumpSegments(way.geom) AS segment
   WHERE is_street AND level = 'ground' AND ST_Length(segment.geom) > 0;
   ${indexGeometry('walk_center_line')}

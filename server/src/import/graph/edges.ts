@@ -9,20 +9,28 @@ const SIDEWALK_RADIUS_M = 14;
 /** How far an untagged footway can lie beyond the inferred sidewalk and still be the road's sidewalk. */
 const FOOTWAY_RADIUS_M = 6;
 const ROAD_SEARCH_RADIUS_M = 40;
+/** A line this near a flight of stairs is on it. */
+const STAIRS_WIDTH_M = 1.2;
 
 /** Crossings and stairs join only at their ends: nobody leaves them halfway. */
 function isNodable(alias: string): string {
   return `${alias}.level = 'ground' AND ${alias}.crossing_id IS NULL AND ${alias}.kind NOT IN ('stairs', 'escalator')`;
 }
 
+/** Where another line runs along a whole flight of stairs, that stretch is the same flight, mapped twice. */
+const FIND_COVERED_STAIRS = `
+  CREATE TEMP TABLE walk_covered_stairs AS
+  SELECT id AS way_id, kind, geom FROM walk_path_way AS stairs
+  WHERE kind IN ('stairs', 'escalator') AND level = 'ground' AND ST_Length(geom) > 2 * ${STAIRS_WIDTH_M} AND ST_Covers((
+    SELECT ST_Buffer(ST_Collect(line.geom), ${STAIRS_WIDTH_M}, 'quad_segs=2')
+    FROM walk_line AS line WHERE ${isNodable('line')} AND ST_DWithin(line.geom, stairs.geom, ${STAIRS_WIDTH_M})), geom);`;
+
 const NODE_LINES = `
   CREATE TEMP TABLE walk_edge AS
-  WITH line_part AS (
-    SELECT id, way_id, kind, level, is_street, crossing_id, ${isNodable('line')} AS is_nodable, geom FROM walk_line AS line
-  ), cut_point AS (
-    SELECT line.id AS line_id, CASE WHEN ${isNodable('other')} THEN ST_Intersection(line.geom, other.geom) END AS geom
-    FROM walk_line AS line JOIN walk_line AS other ON line.geom && other.geom AND line.id <> other.id
-    WHERE ${isNodable('line')} AND (line.way_id IS NULL OR other.way_id IS NULL OR ST_Crosses(line.geom, other.geom))
+  WITH cut_point AS (
+    SELECT line.id AS line_id, ST_Intersection(line.geom, other.geom) AS geom
+    FROM walk_line AS line JOIN walk_line AS other ON ST_Crosses(line.geom, other.geom)
+    WHERE ${isNodable('line')} AND ${isNodable('other')}
     UNION ALL
     SELECT line.id, point
     FROM walk_line AS other
@@ -30,15 +38,25 @@ const NODE_LINES = `
     JOIN walk_line AS line ON ST_DWithin(line.geom, point, ${NODE_TOLERANCE_M / 2}) AND line.id <> other.id
     WHERE ${isNodable('line')} AND (other.level = 'ground' OR other.way_id IS NULL OR line.way_id IS NULL AND other.kind = 'stairs')
     UNION ALL
+    SELECT line.id, pg_temp.get_ends(stairs.geom)
+    FROM walk_covered_stairs AS stairs JOIN walk_line AS line ON ST_DWithin(line.geom, stairs.geom, ${STAIRS_WIDTH_M})
+    WHERE ${isNodable('line')}
+    UNION ALL
     SELECT id, ST_LineInterpolatePoints(geom, 1 / ceil(ST_Length(geom) / ${MAX_SIDEWALK_EDGE_LENGTH_M}))
     FROM walk_line
     WHERE kind IN ('sidewalk', 'inferred_sidewalk', 'footway') AND ST_Length(geom) > ${MAX_SIDEWALK_EDGE_LENGTH_M}
   )
   SELECT row_number() OVER (ORDER BY line.id)::integer AS id, way_id, kind, level, is_street, crossing_id, piece AS geom
-  FROM line_part AS line
+  FROM walk_line AS line
   LEFT JOIN (SELECT line_id, ST_Collect(geom) AS points FROM cut_point GROUP BY line_id) AS cut ON line_id = line.id
   CROSS JOIN pg_temp.split_line(line.geom, cut.points) AS piece
   WHERE ST_Intersects((SELECT geom FROM walk_region), piece);
+
+  UPDATE walk_edge AS edge SET kind = stairs.kind, way_id = stairs.way_id, is_street = false, geom = CASE
+      WHEN cos(pg_temp.get_bearing(edge.geom) - pg_temp.get_bearing(stairs.geom)) < 0 THEN ST_Reverse(edge.geom)
+      ELSE edge.geom END
+  FROM (SELECT *, ST_Buffer(geom, ${STAIRS_WIDTH_M + 0.1}) AS footprint FROM walk_covered_stairs) AS stairs
+  WHERE ST_Covers(stairs.footprint, edge.geom) AND ${isNodable('edge')} AND ST_Length(edge.geom) > ${STAIRS_WIDTH_M + 0.2};
 
   CREATE TEMP TABLE walk_edge_end AS
   SELECT edge.id AS edge_id, point.path[1] = 1 AS is_source, point.geom,
@@ -77,12 +95,13 @@ const NAME_EDGES = `
   FROM walk_path_way AS way WHERE way.id = edge.way_id AND way.name IS NOT NULL;
 
   UPDATE walk_edge SET
-    kind = CASE kind WHEN 'footway' THEN 'sidewalk' ELSE kind END,
+    kind = CASE WHEN kind NOT IN ('sidewalk', 'footway') THEN kind WHEN is_in_lanes THEN 'doubtful_sidewalk' ELSE 'sidewalk' END,
     name = coalesce(walk_edge.name, beside.name),
     name_en = CASE WHEN walk_edge.name IS NULL THEN beside.name_en ELSE walk_edge.name_en END,
     road_side = beside.road_side
   FROM (
     SELECT edge.id, road.name, road.name_en,
+      edge.level = 'ground' AND ST_Distance(road.geom, midpoint) < min_half_width_m AS is_in_lanes,
       CASE WHEN pg_temp.is_on_right(midpoint, edge_bearing, ST_ClosestPoint(road.geom, midpoint)) THEN 'right' ELSE 'left' END AS road_side
     FROM walk_edge AS edge
     CROSS JOIN pg_temp.get_midpoint(edge.geom) AS midpoint
@@ -102,4 +121,9 @@ const NAME_EDGES = `
   WHERE beside.id = walk_edge.id;`;
 
 /** Nodes `walk_line` into `walk_edge`, with `walk_edge_end` as its node list, and names each sidewalk after its road. */
-export const BUILD_EDGES = [NODE_LINES, PRUNE_STREETS, NAME_EDGES].join('');
+export const BUILD_EDGES = [
+  FIND_COVERED_STAIRS,
+  NODE_LINES,
+  PRUNE_STREETS,
+  NAME_EDGES,
+].join('');

@@ -6,6 +6,7 @@ import {BUILD_EDGES} from './edges';
 import {BUILD_INFERRED_SIDEWALKS} from './inferredSidewalks';
 import {loadSources} from './loadSources';
 import {BUILD_MAPPED_PATHS} from './mappedPaths';
+import {BUILD_MEDIAN_PLATFORMS} from './medianPlatforms';
 import {BUILD_NODES} from './nodes';
 import {PUBLISH_GRAPH} from './publishGraph';
 import {BUILD_ROAD_CROSSINGS} from './roadCrossings';
@@ -21,6 +22,7 @@ const STAGES = [
   {label: 'crosswalk sources', sql: BUILD_CROSSWALK_RECORDS},
   {label: 'crossings', sql: BUILD_ROAD_CROSSINGS},
   {label: 'connectors', sql: BUILD_CONNECTORS},
+  {label: 'median platforms', sql: BUILD_MEDIAN_PLATFORMS},
   {label: 'edges', sql: BUILD_EDGES},
   {label: 'side streets and elevators', sql: BUILD_NODES},
 ];

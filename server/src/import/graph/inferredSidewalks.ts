@@ -1,3 +1,5 @@
+import {indexGeometry} from './sqlFunctions';
+
 /** The rules below apply to pieces of the roadway's outline no longer than this. */
 const PIECE_LENGTH_M = 8;
 const ROAD_SEARCH_RADIUS_M = 32;
@@ -26,7 +28,7 @@ const CUT_OUTLINE = `
   CROSS JOIN ST_DumpSegments(ST_Segmentize(roadway.geom, ${PIECE_LENGTH_M})) AS piece
   CROSS JOIN pg_temp.get_midpoint(piece.geom) AS midpoint
   CROSS JOIN LATERAL (
-    SELECT geom AS center_line, bearing, structure, is_one_way, is_link, allows_left_sidewalk, allows_right_sidewalk
+    SELECT geom AS center_line, bearing, min_half_width_m, structure, is_one_way, is_link, allows_left_sidewalk, allows_right_sidewalk
     FROM walk_road_segment
     WHERE geom && ST_Expand(midpoint, ${ROAD_SEARCH_RADIUS_M})
     ORDER BY ST_Distance(geom, midpoint) - offset_m LIMIT 1
@@ -44,19 +46,27 @@ const REMOVE_IMPLAUSIBLE_PIECES = `
       WHERE other.is_one_way AND cos(other.bearing - piece.bearing) < -cosd(30)
         AND NOT EXISTS (SELECT FROM walk_building WHERE ST_Intersects(walk_building.geom, ray))));`;
 
+/** A piece is redundant when a mapped sidewalk runs abreast of it, unless that one is drawn within the lanes. */
 const INSERT_LINES = `
+  CREATE TEMP TABLE walk_sidewalk_segment AS
+  SELECT level, (ST_DumpSegments(geom)).geom FROM walk_line WHERE kind IN ('sidewalk', 'crossing') AND level <> 'underground';
+  ${indexGeometry('walk_sidewalk_segment')}
+
   INSERT INTO walk_line (kind, level, geom)
   SELECT kind, level, ST_Simplify(pg_temp.dump_lines(ST_LineMerge(ST_Collect(geom), true)), 0.01, true)
   FROM (
     SELECT geom, CASE structure WHEN 'ground' THEN 'ground' ELSE 'separated' END AS level,
       CASE WHEN EXISTS (
-        SELECT FROM walk_line AS mapped, ST_ShortestLine(midpoint, mapped.geom) AS gap
-        WHERE mapped.kind = 'sidewalk' AND ST_DWithin(mapped.geom, midpoint, ${REDUNDANCY_RADIUS_M})
+        SELECT FROM walk_sidewalk_segment AS mapped, ST_ClosestPoint(mapped.geom, midpoint) AS mapped_point
+        WHERE ST_DWithin(mapped.geom, midpoint, ${REDUNDANCY_RADIUS_M})
           AND (mapped.level = 'ground') = (piece.structure = 'ground')
-          AND ST_DWithin(mapped.geom, ST_StartPoint(piece.geom), ST_Length(gap) + ST_Length(piece.geom) / 4)
-          AND ST_DWithin(mapped.geom, ST_EndPoint(piece.geom), ST_Length(gap) + ST_Length(piece.geom) / 4)
-          AND NOT ST_DWithin(ST_Boundary(mapped.geom), ST_EndPoint(gap), 0.001)
-          AND NOT EXISTS (SELECT FROM walk_road_segment AS road WHERE ST_Intersects(road.geom, gap))
+          AND pg_temp.is_parallel(pg_temp.get_bearing(mapped.geom), pg_temp.get_bearing(piece.geom), 45)
+          AND ST_DWithin(mapped_point, ST_MakeLine(
+            pg_temp.offset_point(midpoint, pg_temp.get_bearing(piece.geom) + pi() / 2, ${REDUNDANCY_RADIUS_M}),
+            pg_temp.offset_point(midpoint, pg_temp.get_bearing(piece.geom) - pi() / 2, ${REDUNDANCY_RADIUS_M})), ${PIECE_LENGTH_M / 2})
+          AND NOT EXISTS (SELECT FROM walk_road_segment AS road WHERE ST_Intersects(road.geom, ST_MakeLine(midpoint, mapped_point)))
+          AND (ST_Distance(center_line, mapped_point) >= min_half_width_m
+            OR EXISTS (SELECT FROM walk_building WHERE ST_Intersects(walk_building.geom, piece.geom)))
       ) THEN 'redundant_sidewalk' ELSE 'inferred_sidewalk' END AS kind
     FROM walk_outline_piece AS piece
   ) AS classified

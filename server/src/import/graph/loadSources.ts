@@ -46,7 +46,7 @@ const SELECT_OSM = `
   WHERE ST_Intersects((SELECT source_extent FROM walk_region), way.geom)
     AND (tags ?| '{highway,barrier,railway,waterway,natural,building}' OR id IN (SELECT id FROM water_member));
   ALTER TABLE walk_way ADD PRIMARY KEY (id);
-  ANALYZE walk_way;
+  ${indexGeometry('walk_way')}
 
   CREATE TEMP TABLE walk_point AS
   SELECT id, tags, ST_Transform(geom, ${METRIC_SRID}) AS geom

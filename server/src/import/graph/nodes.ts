@@ -8,6 +8,9 @@ const CITY_ELEVATOR_RADIUS_M = 10;
 /** A crossing's end this far inside the roadway is on a traffic island. */
 const ISLAND_DEPTH_M = 4;
 
+/** A street that ends this near a major road opens onto it. Any other dead end has no traffic to cross. */
+const MOUTH_RADIUS_M = 10;
+
 const CREATE_NODES = `
   CREATE TEMP TABLE walk_node AS
   SELECT node_id AS id, (array_agg(edge_end.geom))[1] AS geom,
@@ -41,7 +44,11 @@ const ADD_STREET_CROSSINGS = `
       AND pg_temp.is_parallel(record.road_bearing, street.bearing, 35)
       AND abs(sin(coalesce(ST_Azimuth(node.geom, record.geom), 0) - street.bearing)) * ST_Distance(node.geom, record.geom) < 3
   ) AS crosswalk
-  WHERE has_pedestrian_edge AND (street.kind = 'shared_street' OR is_marked);`;
+  WHERE has_pedestrian_edge AND (street.kind = 'shared_street' OR is_marked)
+    AND NOT (
+      ST_DWithin(pg_temp.get_ends(street.geom), node.geom, 0.1)
+      AND 1 = (SELECT count(*) FROM walk_center_line WHERE ST_DWithin(geom, node.geom, 0.1))
+      AND NOT EXISTS (SELECT FROM walk_roadway_tile AS tile WHERE ST_DWithin(tile.geom, node.geom, ${MOUTH_RADIUS_M})));`;
 
 const ADD_NODE_ATTRIBUTES = `
   CREATE TEMP TABLE walk_node_attribute AS

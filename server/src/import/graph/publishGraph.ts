@@ -29,7 +29,13 @@ export const PUBLISH_GRAPH = `
   INSERT INTO graph_obstacle (kind, geom)
   SELECT kind, ST_Transform(pg_temp.dump_lines(geom), 4326)
   FROM (
-    SELECT kind, geom FROM walk_obstacle
+    -- The shops of a station building are above its tracks.
+    SELECT kind, coalesce(ST_Difference(geom, (
+      SELECT ST_Union(ST_MakeValid(ST_BuildArea(way.geom))) FROM walk_way AS way
+      WHERE way.geom && obstacle.geom AND tags->>'building' NOT IN ('no', 'roof'))), geom) AS geom
+    FROM walk_obstacle AS obstacle WHERE kind = 'railway'
+    UNION ALL
+    SELECT kind, geom FROM walk_obstacle WHERE kind <> 'railway'
     UNION ALL
     SELECT 'road', ST_Subdivide(geom, 8) FROM walk_surface_road
   ) AS obstacle;`;

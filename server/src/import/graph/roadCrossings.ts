@@ -8,6 +8,12 @@ const RANKS = {osmCrossingWay: 1, cityAxis: 2, osmFootway: 3, guessed: 4};
 const MIN_CURB_DISTANCE_M = 1.5;
 /** A sharper bend in a mapped crossing is a traffic island between two crosswalks. */
 const ISLAND_BEND_DEG = 35;
+/** A crossing way that runs farther than this beyond the roadway includes part of the sidewalk. */
+const MAX_OVERSHOOT_M = 5;
+/** Two OSM crossing ways are distinct crosswalks unless they nearly coincide. */
+const OSM_DUPLICATE_RADIUS_M = 3;
+/** A crossing node this near a surveyed crosswalk of its road marks the stop line, not a second crosswalk. */
+const MISPLACED_NODE_RADIUS_M = 28;
 const MAX_GUESSED_LENGTH_M = 60;
 /** A guessed axis must be this near perpendicular to every road that it crosses. */
 const MAX_GUESSED_SKEW_DEG = 25;
@@ -32,6 +38,19 @@ const ADD_MAPPED_AXES = `
           OR EXISTS (SELECT FROM walk_line WHERE NOT is_street AND ST_DWithin(walk_line.geom, vertex.geom, 0.001)))))
   FROM (SELECT is_crossing_way, ST_LineMerge(ST_Collect(geom)) AS lines FROM walk_road_traversal GROUP BY 1) AS merged,
     pg_temp.dump_lines(lines) AS line;
+
+  WITH overshooting AS (
+    DELETE FROM walk_axis AS axis
+    WHERE EXISTS (
+      SELECT FROM pg_temp.dump_points(pg_temp.get_ends(axis.geom)) AS point
+      WHERE NOT EXISTS (SELECT FROM walk_roadway_tile AS tile WHERE ST_DWithin(tile.geom, point, ${MAX_OVERSHOOT_M})))
+    RETURNING rank, geom
+  )
+  INSERT INTO walk_axis (rank, geom)
+  SELECT rank, pg_temp.split_line(axis.geom, (
+    SELECT ST_Intersection(axis.geom, ST_Boundary(ST_Buffer(ST_Union(tile.geom), ${MAX_OVERSHOOT_M - 1})))
+    FROM walk_roadway_tile AS tile WHERE ST_DWithin(tile.geom, axis.geom, ${MAX_OVERSHOOT_M})))
+  FROM overshooting AS axis;
 
   WITH beside_road AS (
     DELETE FROM walk_axis AS axis
@@ -99,7 +118,11 @@ const REMOVE_DUPLICATE_AXES = `
       SELECT FROM walk_axis_point AS other
       WHERE ${IS_SAME_CROSSWALK} AND (other.rank, other.axis_id) < (point.rank, point.axis_id)
         AND (other.is_link = point.is_link OR point.rank = ${RANKS.guessed})
-        AND (point.rank <> ${RANKS.osmCrossingWay} OR ST_DWithin(other.geom, point.geom, 3))));`;
+        AND (point.rank <> ${RANKS.osmCrossingWay} OR ST_DWithin(other.geom, point.geom, ${OSM_DUPLICATE_RADIUS_M})))
+      AND NOT (point.rank = ${RANKS.guessed} AND EXISTS (
+        SELECT FROM walk_axis_point AS other
+        WHERE other.rank <= ${RANKS.cityAxis} AND ST_DWithin(other.geom, point.geom, ${MISPLACED_NODE_RADIUS_M})
+          AND other.name = point.name AND cos(other.road_bearing - point.road_bearing) > cosd(20))));`;
 
 const INSERT_CROSSINGS = `
   CREATE TEMP TABLE walk_crossing AS

@@ -9,6 +9,7 @@ const MIN_SIDEWALK_OFFSET_M = 0.7;
 const MIN_LANE_COUNT = 2;
 const MAX_HALF_WIDTH_M = 26;
 const BUILDING_CLEARANCE_M = 1;
+const STAIRS_CLEARANCE_M = 2.2;
 /** The width can change once per segment. */
 const MAX_SEGMENT_LENGTH_M = 40;
 /** Crosswalks within this distance measure the width of a road of the same name. */
@@ -41,14 +42,14 @@ const SAMPLE_WIDTHS = `
     AND ST_Distance(road.geom, curb) > ${LANE_WIDTH_M};
   ${indexGeometry('walk_width_sample')}`;
 
-/** `offset_m` is the distance from the center line to the inferred sidewalk. */
+/** From the center line, the lanes reach at least `min_half_width_m`, and the inferred sidewalk lies at `offset_m`. */
 const CREATE_SEGMENTS = `
   CREATE TEMP TABLE walk_road_segment AS
   SELECT road.id AS road_id, name, name_en, structure, lane_count, is_one_way, is_link,
     allows_left_sidewalk, allows_right_sidewalk, segment.geom, pg_temp.get_bearing(segment.geom) AS bearing,
+    lanes.half_width_m AS min_half_width_m,
     greatest(
-      CASE WHEN is_lane_count_tagged THEN lane_count ELSE ${MIN_LANE_COUNT} END * ${LANE_WIDTH_M / 2} + ${MIN_SIDEWALK_OFFSET_M},
-      ${(MIN_LANE_COUNT * LANE_WIDTH_M) / 2 + MIN_SIDEWALK_OFFSET_M},
+      lanes.half_width_m + ${MIN_SIDEWALK_OFFSET_M},
       floor(least(
         coalesce(surveyed.half_width_m + 1, lane_count * ${LANE_WIDTH_M / 2} + ${SIDEWALK_OFFSET_M} + 0.5),
         nearest_wall.distance_m - ${BUILDING_CLEARANCE_M},
@@ -57,7 +58,10 @@ const CREATE_SEGMENTS = `
   FROM walk_surface_road AS road
   CROSS JOIN ST_DumpSegments(ST_Segmentize(ST_RemoveRepeatedPoints(road.geom), ${MAX_SEGMENT_LENGTH_M})) AS segment
   CROSS JOIN LATERAL (
-    SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY half_width_m) AS half_width_m
+    SELECT greatest(CASE WHEN is_lane_count_tagged THEN lane_count END, ${MIN_LANE_COUNT}) * ${LANE_WIDTH_M / 2} AS half_width_m
+  ) AS lanes
+  CROSS JOIN LATERAL (
+    SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY sample.half_width_m) AS half_width_m
     FROM walk_width_sample AS sample
     WHERE ST_DWithin(sample.geom, segment.geom, ${WIDTH_SAMPLE_RADIUS_M}) AND NOT road.is_link
       AND (sample.road_id = road.id OR (sample.name = road.name AND sample.is_one_way = road.is_one_way))
@@ -71,12 +75,21 @@ const CREATE_SEGMENTS = `
   WHERE ST_Length(segment.geom) > 0;
   ${indexGeometry('walk_road_segment')}`;
 
+/** The stairs of a subway exit or a footbridge stand at the curb, so the sidewalk passes behind them. */
 const CREATE_POLYGONS = `
   CREATE TEMP TABLE walk_roadway AS
   WITH buffered AS (
     SELECT ST_Buffer(line, offset_m + ${GAP_RADIUS_M}, 'quad_segs=4') AS geom
     FROM (SELECT offset_m, ST_LineMerge(ST_Collect(geom)) AS lines FROM walk_road_segment GROUP BY offset_m) AS merged,
       pg_temp.dump_lines(lines) AS line
+    UNION ALL
+    SELECT ST_Buffer(stairs.geom, ${STAIRS_CLEARANCE_M + GAP_RADIUS_M}, 'quad_segs=2')
+    FROM walk_path_way AS stairs
+    WHERE kind IN ('stairs', 'escalator') AND EXISTS (
+      SELECT FROM walk_road_segment AS road
+      WHERE ST_DWithin(road.geom, stairs.geom, ${MAX_HALF_WIDTH_M})
+        AND pg_temp.is_parallel(road.bearing, pg_temp.get_bearing(stairs.geom), 30)
+        AND abs(ST_Distance(road.geom, pg_temp.get_midpoint(stairs.geom)) - offset_m) < ${STAIRS_CLEARANCE_M})
   ), closed AS (
     SELECT (ST_Dump(ST_Buffer(part, -${GAP_RADIUS_M}, 'quad_segs=4'))).geom
     FROM (SELECT (ST_Dump(ST_Union(geom))).geom AS part FROM buffered) AS dilated

@@ -4,6 +4,7 @@ import {
   getPolygonRings,
 } from '@gilnoon/domain';
 
+import type {EdgeKind} from '../../routing/Graph';
 import {findComponents} from '../../routing/findComponents';
 import type {ImportContext} from '../ImportContext';
 
@@ -14,7 +15,7 @@ interface EdgeRow {
 }
 
 interface AreaRow {
-  edges: {id: number; kind: string; lengthM: number}[];
+  edges: {id: number; kind: EdgeKind; lengthM: number}[];
   crossingCounts: Record<string, number>;
   placeCount: number;
   placeWithEntranceCount: number;
@@ -66,10 +67,10 @@ function formatArea(
   row: AreaRow,
   componentsByEdgeId: Map<number, number>,
 ): string {
-  const formatKm = (kind: string): string =>
-    (getLengthM(row.edges.filter(edge => edge.kind === kind)) / 1000).toFixed(
-      1,
-    );
+  const formatKm = (...kinds: EdgeKind[]): string =>
+    (
+      getLengthM(row.edges.filter(edge => kinds.includes(edge.kind))) / 1000
+    ).toFixed(1);
   const {
     audible = 0,
     signal = 0,
@@ -78,7 +79,7 @@ function formatArea(
     side_street: sideStreet = 0,
   } = row.crossingCounts;
   return [
-    `  ${area.nameEn}: sidewalks ${formatKm('sidewalk')} km mapped, ${formatKm('inferred_sidewalk')} km inferred`,
+    `  ${area.nameEn}: sidewalks ${formatKm('sidewalk', 'doubtful_sidewalk')} km mapped, ${formatKm('inferred_sidewalk')} km inferred`,
     `crossings ${audible} audible signal, ${signal} signal, ${marked} marked, ${unmarked} unmarked, ${sideStreet} side street`,
     `${(100 * getConnectedShare(row.edges, componentsByEdgeId)).toFixed(1)}% connected`,
     `${row.placeWithEntranceCount} of ${row.placeCount} places with an entrance`,

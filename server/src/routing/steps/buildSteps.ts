@@ -14,6 +14,7 @@ import {
   sortOffsets,
 } from './findTurns';
 import {formatStepText} from './formatStepText';
+import {STEP_PHRASES} from './stepPhrases';
 
 /** A shorter link from the path to the destination is not a leg. */
 const MIN_FINAL_APPROACH_M = 1;
@@ -104,9 +105,9 @@ function toCrossing(
 export function createArrivalStep(
   index: number,
   position: Pick<Step, 'lat' | 'lon' | 'offsetM'>,
-  language: Language,
+  sentence: string,
 ): Step {
-  const step: Omit<Step, 'text'> = {
+  return {
     index,
     ...position,
     distanceM: 0,
@@ -117,8 +118,8 @@ export function createArrivalStep(
     roadSide: null,
     crossing: null,
     stairs: null,
+    text: `${sentence}.`,
   };
-  return {...step, text: formatStepText(step, null, language)};
 }
 
 export function buildSteps(walk: Walk, language: Language): Step[] {
@@ -171,5 +172,13 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
     ...polyline.coordinates[polyline.coordinates.length - 1],
     offsetM: polyline.lengthM,
   };
-  return [...steps, createArrivalStep(steps.length, end, language)];
+  const {arrive, arriveBesideRoadway} = STEP_PHRASES[language];
+  return [
+    ...steps,
+    createArrivalStep(
+      steps.length,
+      end,
+      walk.endsBesideRoadway ? arriveBesideRoadway : arrive,
+    ),
+  ];
 }

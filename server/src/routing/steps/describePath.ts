@@ -15,6 +15,8 @@ const DESCRIBED_LENGTH_M = 50;
 /** Null for the edges that only join others and say nothing about the path. */
 const PATH_KINDS: Record<EdgeKind, PathKind | null> = {
   sidewalk: 'sidewalk',
+  doubtful_sidewalk: 'sidewalk',
+  platform: 'inferred_sidewalk',
   inferred_sidewalk: 'inferred_sidewalk',
   redundant_sidewalk: 'inferred_sidewalk',
   shared_street: 'shared_street',

@@ -8,6 +8,7 @@ export type Turn = Exclude<Maneuver, 'arrive'>;
 export interface StepPhrases {
   start: string;
   arrive: string;
+  arriveBesideRoadway: string;
   turns: Record<Turn, string>;
   /** Says where a feature lies. Never a command: the walker decides when to cross. */
   locate(feature: string, turn: Turn): string;
@@ -48,6 +49,8 @@ const KOREAN_LOCATIONS: Record<Turn, string> = {
 const KOREAN: StepPhrases = {
   start: '출발합니다',
   arrive: '목적지에 도착합니다',
+  arriveBesideRoadway:
+    '목적지가 지도상 차도 안에 있어, 가장 가까운 보도에서 안내를 마칩니다',
   turns: {
     straight: '계속 직진하세요',
     left: '왼쪽으로 도세요',
@@ -108,6 +111,8 @@ const ENGLISH_LOCATIONS: Record<Turn, string> = {
 const ENGLISH: StepPhrases = {
   start: 'Start',
   arrive: 'Arrive at the destination',
+  arriveBesideRoadway:
+    'The map puts the destination in the roadway, so the route ends on the nearest sidewalk',
   turns: {
     straight: 'Continue straight',
     left: 'Turn left',

@@ -1,0 +1,299 @@
+import fc from 'fast-check';
+
+import {getDistanceM, stepSchema} from '@gilnoon/domain';
+
+import {
+  CROSSING_WAY,
+  CROSSWALK,
+  FOOTWAY,
+  ROAD,
+  SIDEWALK,
+  STAIRS,
+  STREET,
+  getDistanceToRouteM,
+  getHazards,
+  getManeuvers,
+  getPolylineLengthM,
+} from './fixtures';
+import {type ImportedMap, setUpMapImport} from './setUpMapImport';
+
+const importMap = setUpMapImport();
+
+describe('turns', () => {
+  test('each angle has its maneuver', async () => {
+    const map = await importMap({
+      grid: `
+        1-----A
+                .
+                  B--------C
+                           |
+                           2`,
+      ways: {'1ABC2': FOOTWAY},
+    });
+
+    expect(getManeuvers(map.getRoute('1', '2'))).toEqual([
+      'straight',
+      'slight_right',
+      'slight_left',
+      'right',
+      'arrive',
+    ]);
+    expect(getManeuvers(map.getRoute('2', '1'))).toEqual([
+      'straight',
+      'left',
+      'slight_right',
+      'slight_left',
+      'arrive',
+    ]);
+  });
+
+  test('a hairpin is a U-turn', async () => {
+    const map = await importMap({
+      grid: `
+        1-----------------A
+        2`,
+      ways: {'1A2': FOOTWAY},
+    });
+
+    expect(getManeuvers(map.getRoute('1', '2'))).toEqual([
+      'straight',
+      'uturn',
+      'arrive',
+    ]);
+  });
+
+  test('a kink of 5 m is no turn', async () => {
+    const map = await importMap({
+      grid: `
+        1
+        |
+        |
+        AB
+         |
+         |
+         2`,
+      ways: {'1AB2': FOOTWAY},
+    });
+
+    expect(getManeuvers(map.getRoute('1', '2'))).toEqual([
+      'straight',
+      'arrive',
+    ]);
+  });
+
+  test('joining a street shared with vehicles is a step even without a turn', async () => {
+    const map = await importMap({
+      grid: '1-------A-------2',
+      ways: {'1A': FOOTWAY, A2: {...STREET, name: '역삼로3길'}},
+    });
+
+    expect(map.getRoute('1', '2', 'ko').steps[1].text).toBe(
+      '계속 직진하세요. 차가 함께 다니는 역삼로3길입니다.',
+    );
+  });
+});
+
+describe('hazards', () => {
+  const grid = '1-----A-M-B-----2';
+  const ways = {'1A': FOOTWAY, B2: FOOTWAY};
+
+  test('stairs begin at the first stair and are described in the direction of travel', async () => {
+    const map = await importMap({
+      grid,
+      ways: {
+        ...ways,
+        AB: {...STAIRS, incline: 'up', step_count: '24', handrail: 'yes'},
+      },
+    });
+    const upward = map.getRoute('1', '2').steps[1];
+
+    expect(getDistanceM(upward, map.points.A)).toBeLessThan(0.1);
+    expect(upward.stairs).toEqual({
+      direction: 'up',
+      stepCount: 24,
+      hasHandrail: true,
+      isEscalator: false,
+    });
+    expect(map.getRoute('2', '1', 'ko').steps[1].text).toBe(
+      '앞에 내려가는 계단. 24단. 손잡이 있음. 보행로입니다.',
+    );
+  });
+
+  test('stairs of unknown direction may go down', async () => {
+    const map = await importMap({grid, ways: {...ways, AB: STAIRS}});
+
+    expect(map.getRoute('1', '2').steps[1].text).toBe(
+      'Stairs ahead. May go down. Follow the footpath.',
+    );
+  });
+
+  test('a footway drawn over stairs does not hide them', async () => {
+    const map = await importMap({grid, ways: {'12': FOOTWAY, AB: STAIRS}});
+
+    expect(getHazards(map.getRoute('1', '2'))).toEqual(['stairs']);
+  });
+
+  test('an incline is a ramp', async () => {
+    const map = await importMap({
+      grid,
+      ways: {...ways, AB: {...FOOTWAY, incline: '8%'}},
+    });
+
+    expect(getHazards(map.getRoute('1', '2'))).toEqual(['ramp']);
+  });
+
+  test('an elevator node is an elevator', async () => {
+    const map = await importMap({
+      grid,
+      ways: {'1M2': FOOTWAY},
+      nodes: {M: {highway: 'elevator'}},
+    });
+
+    expect(getHazards(map.getRoute('1', '2'))).toEqual(['elevator']);
+  });
+
+  test('a city elevator explains a change of level', async () => {
+    const map = await importMap({
+      grid,
+      ways: {...ways, AB: {...FOOTWAY, level: '-1'}},
+      openData: ({A}) => ({elevators: [{...A, stationName: null}]}),
+    });
+
+    expect(map.getRoute('1', '2').steps[1].hazard).toBe('elevator');
+  });
+
+  test('an unavoidable underground passage says that there is no GPS', async () => {
+    const map = await importMap({
+      grid,
+      ways: {...ways, AB: {...FOOTWAY, tunnel: 'yes'}},
+    });
+
+    expect(map.getRoute('1', '2').steps[1]).toMatchObject({
+      pathKind: 'underground',
+      text: expect.stringContaining('no GPS'),
+    });
+  });
+});
+
+describe('routes between random points of a neighborhood', () => {
+  const pointNames = [...'0123456789CDEGHIJKLPQ'];
+  const pair = fc.uniqueArray(fc.constantFrom(...pointNames), {
+    minLength: 2,
+    maxLength: 2,
+  });
+  let map: ImportedMap;
+
+  function expectForEveryPair(check: (from: string, to: string) => void): void {
+    fc.assert(
+      fc.property(pair, ([from, to]) => check(from, to)),
+      {seed: 20_260_904, numRuns: 150},
+    );
+  }
+
+  beforeAll(async () => {
+    map = await importMap({
+      grid: `
+          0       C-----------D-------1
+                  |     2     |
+                  |           |    3
+        P---------E-----------u-------v---Q  4
+      A=====M=====S===========T=======N=======B
+                  |     5             w
+           6      G-----------H-------I     7
+                  |           |
+                  J    8      K
+                              x
+                          9   L`,
+      ways: {
+        AMSTNB: ROAD,
+        CD1: STREET,
+        CESGJ: STREET,
+        DuT: STREET,
+        PEuvQ: SIDEWALK,
+        vNw: CROSSING_WAY,
+        GHI: STREET,
+        wI: FOOTWAY,
+        HK: FOOTWAY,
+        Kx: STAIRS,
+        xL: FOOTWAY,
+      },
+      nodes: {M: CROSSWALK},
+    });
+  });
+
+  test('steps satisfy the schema and end with the arrival', () => {
+    expectForEveryPair((from, to) => {
+      const {steps} = map.getRoute(from, to);
+
+      expect(stepSchema.strict().array().parse(steps)).toEqual(steps);
+      expect(steps.findIndex(step => step.maneuver === 'arrive')).toBe(
+        steps.length - 1,
+      );
+    });
+  });
+
+  test('steps lie on the polyline in order', () => {
+    expectForEveryPair((from, to) => {
+      const route = map.getRoute(from, to);
+      const offsetsM = route.steps.map(step => step.offsetM);
+
+      expect(
+        Math.max(...route.steps.map(step => getDistanceToRouteM(route, step))),
+      ).toBeLessThan(0.11);
+      expect(offsetsM).toEqual([
+        0,
+        ...offsetsM.slice(1).sort((first, second) => first - second),
+      ]);
+    });
+  });
+
+  test('the distances of the steps add up to the length of the polyline', () => {
+    expectForEveryPair((from, to) => {
+      const route = map.getRoute(from, to);
+
+      expect(
+        route.steps.reduce((sumM, step) => sumM + step.distanceM, 0),
+      ).toBeCloseTo(route.distanceM, 6);
+      expect(getPolylineLengthM(route)).toBeCloseTo(route.distanceM, 0);
+    });
+  });
+
+  test('a route has one crosswalk step exactly when it changes sides', () => {
+    expectForEveryPair((from, to) => {
+      const isNorth = (name: string): boolean =>
+        map.points[name].lat > map.points.A.lat;
+      const crosswalks = getHazards(map.getRoute(from, to)).filter(
+        hazard => hazard === 'crosswalk',
+      );
+
+      expect(crosswalks).toHaveLength(isNorth(from) === isNorth(to) ? 0 : 1);
+    });
+  });
+
+  test('a route has one stairs step exactly when it passes the stairs', () => {
+    expectForEveryPair((from, to) => {
+      const isBeyondStairs = (name: string): boolean =>
+        map.points[name].lat < map.points.x.lat;
+      const stairs = getHazards(map.getRoute(from, to)).filter(
+        hazard => hazard === 'stairs',
+      );
+
+      expect(stairs).toHaveLength(
+        isBeyondStairs(from) === isBeyondStairs(to) ? 0 : 1,
+      );
+    });
+  });
+
+  test('no text commands a crossing', () => {
+    expectForEveryPair((from, to) => {
+      const texts = (['ko', 'en'] as const).flatMap(language =>
+        map
+          .getRoute(from, to, language)
+          .steps.filter(step => step.crossing)
+          .map(step => step.text),
+      );
+
+      expect(texts.join(' ')).not.toMatch(/세요|\b(Cross|Turn|Bear|Follow)\b/);
+    });
+  });
+});
