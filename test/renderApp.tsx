@@ -56,11 +56,13 @@ export async function renderApp({
   settings,
   ...options
 }: RenderAppOptions = {}): Promise<RenderedApp> {
-  // Faking again would reset the time. Clearing the timers stops the previous launch's process.
+  // Clearing the timers stops the previous launch's process. It also resets the time, which must go on.
   if (!('clock' in setTimeout)) {
     jest.useFakeTimers({doNotFake: ['nextTick']});
   }
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
 
   const phone = createFakePhone(options);
   const {services, state, walker} = phone;

@@ -12,6 +12,8 @@ import {type Glyph, Icon} from './Icon';
 
 interface OptionRowProps {
   title: string;
+  /** The visible text, where it is shorter than `title`. */
+  text?: string;
   detail?: string;
   icon?: Glyph;
   isSelected: boolean;
@@ -21,6 +23,7 @@ interface OptionRowProps {
 /** One option of a radio group, as a full-width row. */
 export function OptionRow({
   title,
+  text = title,
   detail,
   icon,
   isSelected,
@@ -44,7 +47,7 @@ export function OptionRow({
       {icon && !isStacked && <Icon glyph={icon} size={28} color={color} />}
       <View className="flex-1">
         <AppText variant="heading" color={color}>
-          {title}
+          {text}
         </AppText>
         {detail ? (
           <AppText color={isSelected ? color : 'textMuted'}>{detail}</AppText>
