@@ -3,7 +3,7 @@ import '../../test/fakes/fakeNetwork';
 import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
 import {createFakePhone} from '../../test/fakes/createFakePhone';
 import {
-  NETWORK_FAULTS,
+  ALL_FAULTS,
   SERVER_URL,
   interceptRequests,
   respondWithJson,
@@ -64,7 +64,7 @@ test("rejects with the code of the server's refusal", async () => {
   });
 });
 
-test.each(NETWORK_FAULTS)('maps %s to its code', async (_, handler, code) => {
+test.each(ALL_FAULTS)('maps %s to its code', async (_, handler, code) => {
   interceptRequests(handler);
   await expect(api.fetchNearbyPlaces(NEARBY_QUERY)).rejects.toMatchObject({
     name: 'BackendError',

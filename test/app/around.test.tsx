@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 
 import {arrivalMessageAtom} from '@/atoms/guidance';
 import {headingDegAtom} from '@/atoms/position';
@@ -28,9 +29,16 @@ async function renderWithCafes(cafes, options = {}) {
   return {...app, fetchNearbyPlaces};
 }
 
+/** The list positions its cells absolutely, so the order on the screen is not the order in the tree. */
+function getCellTop(element): number {
+  const {position, top} = StyleSheet.flatten(element.props.style) ?? {};
+  return position === 'absolute' ? top : getCellTop(element.parent);
+}
+
 function getRowLabels(): string[] {
   return screen
     .getAllByLabelText(/^Cafe .* meters/)
+    .sort((first, second) => getCellTop(first) - getCellTop(second))
     .map(row => row.props.accessibilityLabel);
 }
 
@@ -108,7 +116,8 @@ describe('the list', () => {
     const {
       measureParentSize,
     } = require('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
-    measureParentSize.mockReturnValue(listSize);
+    const measureDefaultSize = measureParentSize.getMockImplementation();
+    measureParentSize.mockImplementation(() => listSize);
     const renderText = jest.spyOn(require('@/components/AppText'), 'AppText');
     const renderHand = jest.spyOn(
       require('@/components/ClockHand'),
@@ -120,6 +129,7 @@ describe('the list', () => {
       ),
     );
     await advanceTime(1000);
+    measureParentSize.mockImplementation(measureDefaultSize);
     const labels = getRowLabels();
     renderText.mockClear();
     renderHand.mockClear();

@@ -7,7 +7,7 @@ import {createBackendApi} from '@/api/createBackendApi';
 import {createSampleBackend} from '../../dev/standIns/backend/createSampleBackend';
 import {createFakePhone} from '../fakes/createFakePhone';
 import {
-  NETWORK_FAULTS,
+  COMMON_FAULTS,
   SERVER_URL,
   interceptRequests,
   respondWithJson,
@@ -52,7 +52,7 @@ async function searchFor(text: string): Promise<void> {
   await advanceTime(1000);
 }
 
-test.each(NETWORK_FAULTS)(
+test.each(COMMON_FAULTS)(
   '%s is spoken as a failure on every screen',
   async (_, handleRequest, code) => {
     interceptRequests(handleRequest);

@@ -38,28 +38,30 @@ function respondWithHtml(status: number): RequestHandler {
     );
 }
 
-/** Each fault, with the error code to which the client must map it. */
-export const NETWORK_FAULTS: [
-  name: string,
-  handleRequest: RequestHandler,
-  code: string,
-][] = [
-  ['a network error', request => request.setNetworkError(), 'offline'],
+/** `code` is the error code to which the client must map the fault. */
+type NetworkFault = [name: string, handleRequest: RequestHandler, code: string];
+
+export const COMMON_FAULTS: NetworkFault[] = [
   ["a captive portal's page", respondWithHtml(200), 'offline'],
-  ["a captive portal's 403", respondWithHtml(403), 'offline'],
-  ["a captive portal's 511", respondWithHtml(511), 'offline'],
   [
     'truncated JSON',
     request => request.respond(200, null, '[{"id":"node/1","na'),
     'offline',
   ],
-  ['JSON of the wrong shape', respondWithJson(200, [{id: 1}]), 'offline'],
   [
     "the server's 429",
     respondWithJson(429, {code: 'rate_limited', message: 'Too many requests.'}),
     'rate_limited',
   ],
-  ["a proxy's 429", respondWithHtml(429), 'rate_limited'],
   ['a 500', respondWithJson(500, {error: 'Internal error'}), 'unavailable'],
+];
+
+export const ALL_FAULTS: NetworkFault[] = [
+  ...COMMON_FAULTS,
+  ['a network error', request => request.setNetworkError(), 'offline'],
+  ["a captive portal's 403", respondWithHtml(403), 'offline'],
+  ["a captive portal's 511", respondWithHtml(511), 'offline'],
+  ['JSON of the wrong shape', respondWithJson(200, [{id: 1}]), 'offline'],
+  ["a proxy's 429", respondWithHtml(429), 'rate_limited'],
   ["a proxy's 502", respondWithHtml(502), 'unavailable'],
 ];

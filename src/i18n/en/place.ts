@@ -1,4 +1,13 @@
 export default {
+  shortCategory: {
+    cafe: 'Café',
+    convenience: 'Store',
+    toilet: 'Toilet',
+    subway: 'Subway',
+    bus_stop: 'Bus stop',
+    public: 'Public',
+    other: 'Place',
+  },
   floor: 'Floor {{floor}}',
   basementFloor: 'Basement {{floor}}',
   underground: 'Underground',
@@ -6,7 +15,7 @@ export default {
   roadMedianWarning:
     'This stop is in the middle of the road, between the lanes.',
   outsideServiceAreas: 'Outside the service areas',
-  nearestExit: 'Nearest: {{label}}',
+  toExit: 'to {{label}}',
   headingUnavailable: 'Heading unavailable, turn slowly',
   locationUncertain: 'Location uncertain',
   noLocation: 'No location, so no distances',

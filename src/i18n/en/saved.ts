@@ -11,7 +11,7 @@ export default {
   nameLength: '{{length}} of {{max}} characters',
   nameError: 'Use 1 to {{max}} characters',
   saveName: 'Save name',
-  unsavedName: 'The new name is not saved yet',
+  unsavedName: 'Save the new name?',
   discardName: 'Discard it',
   details: 'Details',
   delete: 'Delete',

@@ -3,6 +3,7 @@ export default {
   placeholder: 'Place or address',
   shortPlaceholder: 'Place',
   clear: 'Clear the search text',
+  shortClear: 'Clear',
   cleared: 'Cleared',
   idle: 'Where to?',
   idleDetail:

@@ -12,7 +12,7 @@ export default {
   nameLength: '{{max}}자 중 {{length}}자',
   nameError: '1자에서 {{max}}자 사이로 입력하세요',
   saveName: '이름 저장',
-  unsavedName: '새 이름을 아직 저장하지 않았습니다',
+  unsavedName: '새 이름을 저장할까요?',
   discardName: '저장 안 함',
   details: '장소 정보',
   delete: '삭제',

@@ -3,6 +3,7 @@ export default {
   placeholder: '장소 이름이나 주소',
   shortPlaceholder: '장소',
   clear: '검색어 지우기',
+  shortClear: '지우기',
   cleared: '지웠습니다',
   idle: '어디로 갈까요?',
   idleDetail:

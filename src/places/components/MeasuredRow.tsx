@@ -15,6 +15,7 @@ import {describeSettledMeasurement, joinPhrases} from '../describePlace';
 import {useMeasurement} from '../useMeasurement';
 import {CategoryPin} from './CategoryPin';
 import {MeasurementText} from './MeasurementText';
+import {StackedMeasurement} from './StackedMeasurement';
 
 export interface RowControlProps
   extends
@@ -48,7 +49,6 @@ export function MeasuredRow({
   const {i18n} = useTranslation();
   const {isStacked, isLargeText} = useTextScale();
   const measurement = useMeasurement(place);
-  const hasSecondLine = !isStacked || measurement !== null;
   return (
     <AccessiblePressable
       {...controlProps}
@@ -59,8 +59,13 @@ export function MeasuredRow({
       ])}
       minHeight={ROW_MIN_HEIGHT}
       className={mergeClasses('gap-1', isStacked ? 'py-4' : 'py-3', className)}>
-      {isStacked && nameElement}
-      {hasSecondLine && (
+      {isStacked ? (
+        <>
+          {nameElement}
+          {measurement && <StackedMeasurement measurement={measurement} />}
+          {noteElement}
+        </>
+      ) : (
         <View className="flex-row items-center gap-3.5">
           {measurement ? (
             <ClockDial hour={measurement.hour} />
@@ -68,14 +73,13 @@ export function MeasuredRow({
             <CategoryPin category={place.category} />
           )}
           <View className="flex-1">
-            {!isStacked && nameElement}
+            {nameElement}
             {measurement && <MeasurementText measurement={measurement} />}
-            {!isStacked && noteElement}
+            {noteElement}
           </View>
           {!isLargeText && trailingElement}
         </View>
       )}
-      {isStacked && noteElement}
     </AccessiblePressable>
   );
 }

@@ -1,3 +1,5 @@
+import type {Locator} from 'playwright-core';
+
 import type {PhoneDriver} from '../PhoneDriver';
 import type {ScreenStates} from '../ScreenState';
 
@@ -26,6 +28,25 @@ async function openRenameSheet(phone: PhoneDriver): Promise<void> {
   await phone.waitForText(phone.t('saved:saveName'));
 }
 
+function getDeleteButton(phone: PhoneDriver): Locator {
+  return phone.getByLabel(
+    phone.t('saved:deleteNamed', {name: phone.getPlaceName(LIBRARY)}),
+  );
+}
+
+async function swipeLibraryRow(phone: PhoneDriver): Promise<void> {
+  await showSavedPlaces(phone);
+  const row = await phone.getByLabel(getLibraryRowLabel(phone)).boundingBox();
+  const {mouse} = phone.page;
+  const y = row!.y + row!.height / 2;
+  // The drag starts in the margin: a browser would turn a drag that stays on the row into a click.
+  await mouse.move(382, y);
+  await mouse.down();
+  await mouse.move(200, y, {steps: 8});
+  await mouse.up();
+  await getDeleteButton(phone).click({trial: true});
+}
+
 export default {
   empty: {
     async arrange(phone) {
@@ -34,26 +55,7 @@ export default {
     },
   },
   list: {arrange: showSavedPlaces},
-  swipe: {
-    async arrange(phone) {
-      await showSavedPlaces(phone);
-      const row = await phone
-        .getByLabel(getLibraryRowLabel(phone))
-        .boundingBox();
-      const {mouse} = phone.page;
-      const y = row!.y + row!.height / 2;
-      // The drag starts in the margin: a browser would turn a drag that stays on the row into a click.
-      await mouse.move(382, y);
-      await mouse.down();
-      await mouse.move(200, y, {steps: 8});
-      await mouse.up();
-      await phone
-        .getByLabel(
-          phone.t('saved:deleteNamed', {name: phone.getPlaceName(LIBRARY)}),
-        )
-        .waitFor();
-    },
-  },
+  swipe: {arrange: swipeLibraryRow, expectedFindings: []},
   rename: {arrange: openRenameSheet},
   renameError: {
     async arrange(phone) {
@@ -72,8 +74,8 @@ export default {
   },
   undo: {
     async arrange(phone) {
-      await openRenameSheet(phone);
-      await phone.press(phone.t('saved:delete'));
+      await swipeLibraryRow(phone);
+      await getDeleteButton(phone).click();
       await phone.waitForText(phone.t('saved:undo'));
     },
   },

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {Chip} from '@/components/Chip';
 import {CATEGORY_GLYPHS} from '@/components/icons';
+import {useTextScale} from '@/theme/useTextScale';
 import {FACILITY_CATEGORIES, type FacilityCategory} from '@gilnoon/domain';
 
 export interface CategoryPickerProps {
@@ -11,22 +12,26 @@ export interface CategoryPickerProps {
   onSelect(category: FacilityCategory): void;
 }
 
-/** Three chips in a row, or two where their labels need the width. */
+/** Three chips in a row, or two with enlarged text. */
 export function CategoryChips({
   selectedCategory,
   onSelect,
 }: CategoryPickerProps): ReactElement {
-  const {t} = useTranslation(['around', 'common']);
+  const {t} = useTranslation(['place', 'common']);
+  const {textScale} = useTextScale();
   return (
     <View accessibilityRole="radiogroup" className="flex-row flex-wrap gap-2">
       {FACILITY_CATEGORIES.map(category => (
-        <View key={category} className="min-w-[31%] grow">
+        <View
+          key={category}
+          className={textScale === 1 ? 'min-w-[27%] grow' : 'min-w-[48%] grow'}>
           <Chip
             icon={CATEGORY_GLYPHS[category]}
             label={t(`common:category.${category}`)}
-            text={t(`chip.${category}`)}
+            text={t(`shortCategory.${category}`)}
             isSelected={category === selectedCategory}
             onPress={() => onSelect(category)}
+            className="px-0.5"
           />
         </View>
       ))}

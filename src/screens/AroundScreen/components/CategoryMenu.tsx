@@ -19,7 +19,7 @@ export function CategoryMenu({
   selectedCategory,
   onSelect,
 }: CategoryPickerProps): ReactElement {
-  const {t} = useTranslation(['around', 'common']);
+  const {t} = useTranslation(['around', 'common', 'place']);
   const {isStacked} = useTextScale();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -33,7 +33,7 @@ export function CategoryMenu({
         className="flex-row items-center gap-2 rounded-[28px] border-2 border-border px-4 py-1.5">
         {!isStacked && <Icon glyph={CATEGORY_GLYPHS[selectedCategory]} />}
         <AppText variant="label" className="flex-1">
-          {t(`chip.${selectedCategory}`)}
+          {t(`place:shortCategory.${selectedCategory}`)}
         </AppText>
         <Icon glyph={ChevronDown} />
       </AccessiblePressable>
@@ -45,6 +45,9 @@ export function CategoryMenu({
                 key={category}
                 icon={CATEGORY_GLYPHS[category]}
                 title={t(`common:category.${category}`)}
+                text={
+                  isStacked ? t(`place:shortCategory.${category}`) : undefined
+                }
                 isSelected={category === selectedCategory}
                 onPress={() => {
                   setIsOpen(false);

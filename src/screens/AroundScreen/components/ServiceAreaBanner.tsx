@@ -23,14 +23,14 @@ const serviceAreaAtom = atom(get => {
 export function ServiceAreaBanner(): ReactElement {
   const {t, i18n} = useTranslation('around');
   const navigation = useNavigation();
-  const {isStacked} = useTextScale();
+  const {isLargeText, isStacked} = useTextScale();
   const area = useAtomValue(serviceAreaAtom);
   if (area) {
     const name = i18n.language === 'ko' ? area.name : area.nameEn;
     return (
       <StatusLine
         icon={CircleCheck}
-        text={t('insideArea', {area: name})}
+        text={t(isLargeText ? 'insideAreaShort' : 'insideArea', {area: name})}
         color="success"
       />
     );

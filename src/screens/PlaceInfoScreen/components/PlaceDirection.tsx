@@ -43,9 +43,7 @@ export function PlaceDirection({
           {formatDistance(distanceM)}
         </AppText>
         {exitLabel !== null && (
-          <AppText color="textMuted">
-            {t('nearestExit', {label: exitLabel})}
-          </AppText>
+          <AppText color="textMuted">{t('toExit', {label: exitLabel})}</AppText>
         )}
       </View>
     </View>

@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {ScreenHeading} from '@/components/ScreenHeading';
 import {StatusLine} from '@/components/StatusLine';
 import {CATEGORY_GLYPHS} from '@/components/icons';
+import {useTextScale} from '@/theme/useTextScale';
 import {type Place, findServiceArea} from '@gilnoon/domain';
 
 interface PlaceHeadingProps {
@@ -19,11 +20,16 @@ export function PlaceHeading({
   savedName = place.name,
 }: PlaceHeadingProps): ReactElement {
   const {t} = useTranslation(['place', 'common']);
+  const {isStacked} = useTextScale();
   return (
     <View className="gap-1">
       <StatusLine
         icon={CATEGORY_GLYPHS[place.category]}
-        text={t(`common:category.${place.category}`)}
+        text={t(
+          isStacked
+            ? `shortCategory.${place.category}`
+            : `common:category.${place.category}`,
+        )}
         color="accent"
       />
       <ScreenHeading>{place.name}</ScreenHeading>

@@ -14,7 +14,6 @@ import {WriteFailure} from '@/places/components/WriteFailure';
 import {useOpenPlace} from '@/places/useOpenPlace';
 import {useSavedPlaceActions} from '@/places/useSavedPlaceActions';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
-import {useTextScale} from '@/theme/useTextScale';
 import {
   MAX_SAVED_NAME_LENGTH,
   type SavedPlace,
@@ -33,7 +32,6 @@ export function RenameSheet({
   onClose,
 }: RenameSheetProps): ReactElement {
   const {t} = useTranslation('saved');
-  const {isLargeText} = useTextScale();
   const announcer = useAnnouncer();
   const openPlace = useOpenPlace();
   const {renamePlace, failureMessage} = useSavedPlaceActions();
@@ -81,7 +79,7 @@ export function RenameSheet({
         onChangeText={setText}
         onSubmitEditing={submitName}
         isInvalid={!name.success}
-        multiline={isLargeText}
+        multiline
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"

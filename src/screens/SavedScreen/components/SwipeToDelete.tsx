@@ -27,12 +27,12 @@ export function SwipeToDelete({
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       renderRightActions={() => (
-        <View aria-hidden={!isOpen} className="min-w-20">
+        <View aria-hidden={!isOpen} className="min-w-[72px]">
           <AccessiblePressable
             label={t('deleteNamed', {name})}
             confirmation={null}
             onPress={onDelete}
-            className="grow items-center bg-danger px-3">
+            className="grow items-center bg-danger px-2">
             <Icon glyph={Trash} size={28} color="onDanger" />
             <AppText variant="label" color="onDanger">
               {t('delete')}
