@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useFormatters} from '@/i18n/useFormatters';
-import {mergeClasses} from '@/theme/mergeClasses';
 import {useTextScale} from '@/theme/useTextScale';
 
 import {AppText} from '../AppText';
@@ -20,11 +19,8 @@ export function TextPreview(): ReactElement {
   return (
     <View
       accessible
-      className={mergeClasses(
-        'gap-3.5 rounded-card bg-surface px-4 py-3',
-        !isStacked && 'flex-row items-center',
-      )}>
-      <ClockDial hour={SAMPLE_HOUR} />
+      className="flex-row items-center gap-3.5 rounded-card bg-surface px-4 py-3">
+      {!isStacked && <ClockDial hour={SAMPLE_HOUR} />}
       <View className="shrink">
         <AppText variant="heading">{t('preview')}</AppText>
         <AppText color="textMuted">{`${formatHour(SAMPLE_HOUR)}, ${formatDistance(SAMPLE_DISTANCE_M)}`}</AppText>

@@ -18,6 +18,9 @@ import {useTextScale} from '@/theme/useTextScale';
 
 import {DisplaySettingsSheet} from './DisplaySettingsSheet';
 
+/** The name then fits on one line of a 360 pt screen. */
+const MAX_APP_NAME_FONT_SIZE = 76;
+
 const REASONS = [
   {name: 'location', icon: LocateFixed},
   {name: 'hazards', icon: Crosswalk},
@@ -54,7 +57,9 @@ export function PermissionGateScreen(): ReactElement {
         <View className="grow justify-center gap-5 py-2">
           <Logo />
           <View>
-            <ScreenHeading variant="display">
+            <ScreenHeading
+              variant="display"
+              maxFontSize={MAX_APP_NAME_FONT_SIZE}>
               {t('common:appName')}
             </ScreenHeading>
             <AppText variant="heading" color="textMuted">

@@ -10,7 +10,7 @@ export default {
       });
       await phone.setConditions({isForeground: false});
       await phone.setConditions({isForeground: true});
-      await phone.getByLabel(phone.t('appName')).waitFor();
+      await phone.waitForText(phone.t('appName'));
     },
   },
   unexpectedError: {
