@@ -54,8 +54,16 @@ export async function buildServer({
       sendError(reply, error, logger),
   });
 
-  server.addHook('onRequest', async (_request, reply) => {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
+    // A keep-alive connection that was busy when shutdown began would otherwise hold it up.
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
   });
   registerRequestLog(server, logger);
   await server.register(accepts);

@@ -31,6 +31,12 @@ test.each([
   );
 });
 
+test('a subnormal coordinate is rounded to 0', async () => {
+  const {server, places} = await buildTestServer();
+  await server.inject('/places/reverse?lat=5e-324&lon=127');
+  expect(places.reverseGeocode).toHaveBeenCalledWith({lat: 0, lon: 127}, 'ko');
+});
+
 test('search works without a position', async () => {
   const {server, places} = await buildTestServer();
   await server.inject('/places/search?q=cafe');

@@ -12,11 +12,14 @@ import {
 import type {PlaceRepository} from '../places/PlaceRepository';
 import {getLanguage, parseInput} from './requestParsing';
 
+/** 1 cm in degrees. Rounding also removes subnormal values, which PostgreSQL rejects as an underflow. */
+const DECIMAL_DIGIT_COUNT = 7;
+
 // `Number` alone would read an empty value as 0 and accept hexadecimal.
 const decimalParameter = z
   .string()
   .regex(/^-?\d+(\.\d+)?(e[+-]?\d+)?$/, 'expected a decimal number')
-  .transform(Number);
+  .transform(text => Number(Number(text).toFixed(DECIMAL_DIGIT_COUNT)));
 
 const positionQuery = z.object({
   lat: decimalParameter.pipe(coordinatesSchema.shape.lat),
