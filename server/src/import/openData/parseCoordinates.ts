@@ -24,8 +24,8 @@ export function parseCoordinates(
   latCell: string,
   lonCell: string,
 ): Coordinates | null {
-  const lat = Number(latCell.replace(',', '.'));
-  const lon = Number(lonCell.replace(',', '.'));
+  const lat = parseDecimal(latCell);
+  const lon = parseDecimal(lonCell);
   const isInSouthKorea =
     lat >= SOUTH_KOREA.minLat &&
     lat <= SOUTH_KOREA.maxLat &&
@@ -42,4 +42,9 @@ export function parseWktVertices(cell: string): Coordinates[] | null {
     return parseCoordinates(lat, lon);
   });
   return vertices?.every(vertex => vertex !== null) ? vertices : null;
+}
+
+/** Accepts full-width digits and a decimal comma. */
+function parseDecimal(cell: string): number {
+  return Number(cell.normalize('NFKC').replace(',', '.'));
 }

@@ -29,6 +29,7 @@ test.each([
   ['headers in another case and spacing', `" 정류소 명",x 좌표,y_좌표\n${ROW}`],
   ['a title above the header', `버스 정류소 현황\n\n${HEADER}\n${ROW}`],
   ['decomposed Hangul', `${HEADER}\n${ROW}`.normalize('NFD')],
+  ['full-width digits', `${HEADER}\n똠방사거리,１２７．０２,３７．５`],
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
   [
     'semicolons and decimal commas',

@@ -7,6 +7,8 @@ import type {Bounds} from './geometry';
 export interface ImportedPlace extends Coordinates {
   id: string;
   source: 'osm' | 'open_data';
+  /** The position of the record that supplies `id`. A merge does not move it, so exactly one tile writes each id. */
+  sourcePosition: Coordinates;
   category: Category;
   name: LocalizedText;
   /** The name without its branch, in one spelling per brand. Duplicates share it. */
@@ -41,6 +43,7 @@ export function createPlace(
   fields: Pick<ImportedPlace, RequiredFields> & Partial<ImportedPlace>,
 ): ImportedPlace {
   return {
+    sourcePosition: {lat: fields.lat, lon: fields.lon},
     baseNameKey: '',
     branchKey: '',
     aliases: [],

@@ -34,7 +34,8 @@ export interface PlaceSources {
 const MAX_MALL_EXIT_DISTANCE_M = 200;
 const MAX_UNLABELLED_EXIT_DISTANCE_M = 100;
 const MAX_EXIT_COUNT = 3;
-const STATION_TOILET_NAME = /역( ?\(.*\)| ?\d호선)? 화장실$/;
+/** Not "4구역 화장실" or "한빛무역 화장실". */
+const STATION_TOILET_NAME = /(?<![\d ]구|무)역( ?\(.*\)| ?\d호선)? 화장실$/;
 
 /** Builds every place but the stations from the sources of one region. */
 export function buildPlaces({
@@ -88,7 +89,13 @@ export function buildPlaces({
   const places = mergeDuplicates(
     [...osmPlaces, ...openDataPlaces].map(addSurroundings),
   );
-  attachLoneDoors(places, surveyedRows);
+  const outlineDoorIds = new Set(
+    [...doorsByOutlineId.values()].flat().map(({id}) => id),
+  );
+  attachLoneDoors(
+    places,
+    surveyedRows.map(toSurveyedDoor).filter(({id}) => !outlineDoorIds.has(id)),
+  );
   return places.map(omitRepeatedBuildingName);
 }
 
@@ -174,21 +181,16 @@ function findStationExits(
 /** A surveyed door with no outline nearby belongs to the nearest place, whose building is not mapped. */
 function attachLoneDoors(
   places: ImportedPlace[],
-  surveyedRows: EntranceRow[],
+  doors: StoredEntrance[],
 ): void {
-  if (surveyedRows.length === 0) {
+  if (doors.length === 0) {
     return;
   }
-  const attachedIds = new Set(
-    places.flatMap(({entrances}) => entrances.map(({id}) => id)),
-  );
   const searchPlaces = createSpatialSearch(
     places.filter(({category}) => category !== 'bus_stop'),
   );
   const maxDistanceM = 2 * MAX_SURVEYED_DOOR_OFFSET_M;
-  for (const door of surveyedRows
-    .map(toSurveyedDoor)
-    .filter(({id}) => !attachedIds.has(id))) {
+  for (const door of doors) {
     const [place] = selectNearest(
       searchPlaces(door, maxDistanceM),
       door,

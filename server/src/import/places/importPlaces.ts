@@ -72,7 +72,7 @@ export async function importPlaces({
       [
         ...stations.places,
         ...places.filter(place => !isStationNamesake(place, searchStations)),
-      ].filter(place => isInTile(place, tile)),
+      ].filter(place => isInTile(place.sourcePosition, tile)),
     );
   }
 

@@ -5,10 +5,10 @@ import type {Coordinates} from '@gilnoon/domain';
 import {type CopyValue, copyRows} from '../../database/copyRows';
 import {PLACE_COLUMNS} from '../../places/placeRow';
 import {
-  CELL_SIZES_DEG,
   formatDocumentLexemes,
   type SearchDocument,
 } from '../../places/search/lexemes';
+import {CELL_SIZES_DEG} from '../../places/search/scopes';
 import {toSearchKey} from '../../text/searchKey';
 import type {ImportedPlace} from './ImportedPlace';
 

@@ -1,5 +1,5 @@
 /**
- * Looks a query up in growing neighborhoods and stops as soon as a wider one cannot
+ * Looks a query up in growing scopes and stops as soon as a wider one is unlikely to
  * improve the top results, so the cost follows the local density, not the table's size.
  */
 import type {Pool} from 'pg';
@@ -7,35 +7,21 @@ import type {Pool} from 'pg';
 import type {Coordinates} from '@gilnoon/domain';
 
 import {findCandidates, type Lookup} from './findCandidates';
-import {
-  CELL_SIZES_DEG,
-  getNeighborhoodLexemes,
-  PROMINENT_LEXEME,
-} from './lexemes';
 import {matchLiterally, matchWithTypo} from './matchCandidate';
 import type {ParsedQuery} from './parseQuery';
 import type {MatchedCandidate} from './rankMatches';
+import {getCityProminentLexeme, getScopes, PROMINENT_LEXEME} from './scopes';
 import {
   buildExactTsquery,
   buildPartialTsquery,
   buildTypoTsquery,
   matchAll,
-  matchAny,
 } from './tsqueries';
 
-interface Scope {
-  /** The operands that confine a tsquery to the scope. */
-  operands: string[];
-  /** Every place within this distance is in the scope. */
-  radiusM: number;
-}
-
-/** The length of a degree of longitude at the northern border of South Korea. */
-const MIN_DEGREE_LENGTH_M = 86_000;
-const MAX_PARTIAL_ROW_COUNT = 120;
-const MAX_TYPO_ROW_COUNT = 200;
+const MAX_PARTIAL_ROW_COUNT = 60;
+const MAX_TYPO_ROW_COUNT = 150;
 const MAX_EXACT_ROW_COUNT = 20;
-const MAX_PROMINENT_ROW_COUNT = 30;
+const MAX_PROMINENT_ROW_COUNT = 20;
 /** About what fits on two screens. */
 const SUFFICIENT_MATCH_COUNT = 8;
 
@@ -54,45 +40,48 @@ export async function collectLiteralMatches(
 ): Promise<MatchedCandidate[]> {
   const exact = buildExactTsquery(query);
   const partial = buildPartialTsquery(query);
-  const scopes = getScopes(origin);
   const matches = new Map<string, MatchedCandidate>();
-  let needsExact = true;
   let needsPartial = true;
 
-  for (const [index, scope] of scopes.entries()) {
-    const lookups = [
-      ...(index === 0
-        ? [
-            buildProminentLookup(exact, []),
-            buildProminentLookup(partial, getCityOperands(scopes)),
-          ]
-        : []),
-      ...(needsExact
-        ? [buildLookup(exact, scope.operands, MAX_EXACT_ROW_COUNT)]
-        : []),
-      ...(needsPartial
-        ? [buildLookup(partial, scope.operands, MAX_PARTIAL_ROW_COUNT)]
-        : []),
-    ];
-    const candidates = await findCandidates(pool, lookups, origin);
-    for (const candidate of candidates) {
+  for (const [level, scope] of getScopes(origin).entries()) {
+    const lookups = [buildLookup(exact, scope.lexeme, MAX_EXACT_ROW_COUNT)];
+    if (needsPartial) {
+      lookups.push(buildLookup(partial, scope.lexeme, MAX_PARTIAL_ROW_COUNT));
+    }
+    if (level === 0) {
+      lookups.push(
+        buildProminentLookup(exact),
+        buildLookup(
+          partial,
+          getCityProminentLexeme(origin),
+          MAX_PROMINENT_ROW_COUNT,
+        ),
+      );
+    }
+    for (const candidate of await findCandidates(pool, lookups, origin)) {
       const match = matchLiterally(query, candidate);
       if (match) {
         matches.set(candidate.placeId, {...candidate, match});
       }
     }
 
-    const matchesInScope = [...matches.values()].filter(
-      ({distanceM}) => distanceM <= scope.radiusM,
+    const found = [...matches.values()];
+    // A prominent place from across the city says nothing about what else is near.
+    const localCount = found.filter(
+      ({distanceM}) => distanceM <= 4 * scope.radiusM,
+    ).length;
+    const isSufficient = localCount >= SUFFICIENT_MATCH_COUNT;
+    const hasNearestCompleteMatch = found.some(
+      candidate =>
+        isCompleteMatch(candidate) && candidate.distanceM <= scope.radiusM,
     );
-    needsExact = !matchesInScope.some(isCompleteMatch);
-    const isNextScopeNationwide = index === scopes.length - 2;
-    needsPartial &&=
-      matchesInScope.length < SUFFICIENT_MATCH_COUNT &&
-      !(isNextScopeNationwide && matchesInScope.length > 0);
-    if (!needsExact && !needsPartial) {
+    if (hasNearestCompleteMatch && (isSufficient || level > 0)) {
       break;
     }
+    needsPartial &&=
+      !isSufficient &&
+      !(level > 0 && found.some(isCompleteMatch)) &&
+      !(level > 1 && localCount > 0);
   }
   return [...matches.values()];
 }
@@ -103,16 +92,15 @@ export async function collectTypoMatches(
   origin: Coordinates,
 ): Promise<MatchedCandidate[]> {
   const typo = buildTypoTsquery(query.key);
-  const scopes = getScopes(origin);
   const matches = new Map<string, MatchedCandidate>();
 
-  for (const [index, scope] of scopes.entries()) {
-    const lookups = [
-      ...(index === 0
-        ? [buildProminentLookup(typo, getCityOperands(scopes))]
-        : []),
-      buildLookup(typo, scope.operands, MAX_TYPO_ROW_COUNT),
-    ];
+  for (const [level, scope] of getScopes(origin).entries()) {
+    const lookups = [buildLookup(typo, scope.lexeme, MAX_TYPO_ROW_COUNT)];
+    if (level === 0) {
+      lookups.push(
+        buildLookup(typo, getCityProminentLexeme(origin), MAX_TYPO_ROW_COUNT),
+      );
+    }
     for (const candidate of await findCandidates(pool, lookups, origin)) {
       const match = matchWithTypo(query, candidate);
       if (match) {
@@ -122,7 +110,7 @@ export async function collectTypoMatches(
     const hasMatchInScope = [...matches.values()].some(
       ({distanceM, match}) =>
         distanceM <= scope.radiusM &&
-        (match.kind !== 'prefix_typo' || index > 0),
+        (match.kind !== 'prefix_typo' || level > 0),
     );
     if (hasMatchInScope) {
       break;
@@ -131,34 +119,18 @@ export async function collectTypoMatches(
   return [...matches.values()];
 }
 
-export function buildProminentLookup(
-  tsquery: string,
-  operands: string[],
-): Lookup {
-  return buildLookup(
-    tsquery,
-    [PROMINENT_LEXEME, ...operands],
-    MAX_PROMINENT_ROW_COUNT,
-  );
+/** Searches the prominent places of the whole table. */
+export function buildProminentLookup(tsquery: string): Lookup {
+  return buildLookup(tsquery, PROMINENT_LEXEME, MAX_PROMINENT_ROW_COUNT);
 }
 
 function buildLookup(
   tsquery: string,
-  operands: string[],
+  scopeLexeme: string | null,
   maxRowCount: number,
 ): Lookup {
-  return {tsquery: matchAll([tsquery, ...operands]), maxRowCount};
-}
-
-/** One scope per cell size, then the whole table. */
-function getScopes(origin: Coordinates): Scope[] {
-  const neighborhoods = CELL_SIZES_DEG.map(cellSizeDeg => ({
-    operands: [matchAny(getNeighborhoodLexemes(origin, cellSizeDeg))],
-    radiusM: cellSizeDeg * MIN_DEGREE_LENGTH_M,
-  }));
-  return [...neighborhoods, {operands: [], radiusM: Infinity}];
-}
-
-function getCityOperands(scopes: Scope[]): string[] {
-  return scopes[CELL_SIZES_DEG.length - 1].operands;
+  return {
+    tsquery: scopeLexeme ? matchAll([tsquery, scopeLexeme]) : tsquery,
+    maxRowCount,
+  };
 }

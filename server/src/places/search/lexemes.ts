@@ -2,16 +2,11 @@
  * The vocabulary of the search index, shared by the importer and the queries.
  * Search keys hold no punctuation, so the markers below cannot collide with text.
  */
-import type {Coordinates} from '@gilnoon/domain';
+import {API_LIMITS, type Coordinates} from '@gilnoon/domain';
 
 import {isSyllable, toInitials, toJamo} from '../../text/searchKey';
 import {hasHangul} from '../../text/toEnglishName';
-
-/** The sizes of the grid cells that confine a lookup, smallest first. */
-export const CELL_SIZES_DEG = [0.01, 0.04, 0.25];
-export const PROMINENT_LEXEME = '*';
-/** A place with at least this prominence is found by a partial name from across the city. */
-export const PROMINENT_THRESHOLD = 2;
+import {getScopeLexemes} from './scopes';
 
 /** The jamo of one syllable, which can still lose its final consonant to the next. */
 const MAX_SYLLABLE_EDGE_LENGTH = 4;
@@ -65,33 +60,14 @@ export function getSkipLexeme(key: string): string | null {
   return /^[가-힣]{3}$/.test(key) ? `${key[0]}.${key[2]}` : null;
 }
 
+/** The key is truncated because PostgreSQL limits a lexeme to 2 kB. */
 export function getExactLexeme(key: string): string {
-  return `=${key}`;
-}
-
-/** Returns the cell of each size that contains `position`. */
-export function getCellLexemes(position: Coordinates): string[] {
-  return CELL_SIZES_DEG.map(size => getCellLexeme(position, size, 0, 0));
-}
-
-/** Returns the cell that contains `position` and the eight around it. */
-export function getNeighborhoodLexemes(
-  position: Coordinates,
-  cellSizeDeg: number,
-): string[] {
-  return [-1, 0, 1].flatMap(rowOffset =>
-    [-1, 0, 1].map(columnOffset =>
-      getCellLexeme(position, cellSizeDeg, rowOffset, columnOffset),
-    ),
-  );
+  return `=${key.slice(0, API_LIMITS.maxQueryLength)}`;
 }
 
 /** Returns the tsvector literal that indexes `document`. */
 export function formatDocumentLexemes(document: SearchDocument): string {
-  const lexemes = new Set(getCellLexemes(document));
-  if (document.prominence >= PROMINENT_THRESHOLD) {
-    lexemes.add(PROMINENT_LEXEME);
-  }
+  const lexemes = new Set(getScopeLexemes(document, document.prominence));
   for (const key of [
     ...document.names,
     ...document.keywords,
@@ -127,15 +103,4 @@ function getEdge(key: string): string {
     ? MAX_SYLLABLE_EDGE_LENGTH
     : MAX_LETTER_EDGE_LENGTH;
   return toJamo(key.slice(0, maxLength)).slice(0, maxLength);
-}
-
-function getCellLexeme(
-  {lat, lon}: Coordinates,
-  cellSizeDeg: number,
-  rowOffset: number,
-  columnOffset: number,
-): string {
-  const row = Math.floor(lat / cellSizeDeg) + rowOffset;
-  const column = Math.floor(lon / cellSizeDeg) + columnOffset;
-  return `@${cellSizeDeg}/${row}/${column}`;
 }

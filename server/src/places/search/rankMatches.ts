@@ -1,8 +1,8 @@
 import {toInitials, toJamo} from '../../text/searchKey';
 import type {Candidate} from './findCandidates';
-import {PROMINENT_THRESHOLD} from './lexemes';
 import type {Match, MatchKind} from './matchCandidate';
 import type {ParsedQuery} from './parseQuery';
+import {PROMINENT_THRESHOLD} from './scopes';
 
 export interface MatchedCandidate extends Candidate {
   match: Match;

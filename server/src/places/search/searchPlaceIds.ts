@@ -34,7 +34,9 @@ export async function searchPlaceIds(
   const distanceWeight = position ? 1 : DEFAULT_ORIGIN_DISTANCE_WEIGHT;
 
   const matches = await collectLiteralMatches(pool, query, origin);
-  const landmarkMatches = await searchNearLandmark(pool, query, origin);
+  const landmarkMatches = matches.some(isCompleteMatch)
+    ? []
+    : await searchNearLandmark(pool, query, origin);
   const isSpelledCorrectly =
     landmarkMatches.length > 0 ||
     matches.some(
@@ -45,11 +47,10 @@ export async function searchPlaceIds(
     matches.push(...(await collectTypoMatches(pool, query, origin)));
   }
 
-  const rankedMatches = rankMatches(query, matches, distanceWeight);
-  // A place whose full name is the query stays ahead of those that are only near the landmark.
-  const leadingMatches =
-    landmarkMatches.length > 0 ? rankedMatches.filter(isCompleteMatch) : [];
-  const ranked = [...leadingMatches, ...landmarkMatches, ...rankedMatches];
+  const ranked = [
+    ...landmarkMatches,
+    ...rankMatches(query, matches, distanceWeight),
+  ];
   return [...new Set(ranked.map(({placeId}) => placeId))].slice(
     0,
     API_LIMITS.maxSearchResults,
@@ -71,7 +72,7 @@ async function searchNearLandmark(
   );
   const landmarks = await findCandidates(
     pool,
-    [buildProminentLookup(tsquery, [])],
+    [buildProminentLookup(tsquery)],
     origin,
   );
   // 홍대 is the station rather than the campus. The sort is stable, so equals stay nearest first.

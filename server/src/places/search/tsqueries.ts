@@ -7,7 +7,7 @@ import {
 import type {ParsedQuery} from './parseQuery';
 
 /** Further grams cost an index scan each and exclude almost nothing. */
-const MAX_GRAM_COUNT = 6;
+const MAX_GRAM_COUNT = 5;
 const TYPO_SEGMENT_COUNT = 3;
 
 export function matchAll(operands: string[]): string {
