@@ -1,11 +1,14 @@
 import {concurrently} from 'concurrently';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
+import {setTimeout} from 'node:timers/promises';
 
 import {UserError} from '../server/src/UserError';
 
 /** React Native's build tools read the same variable. */
-export const METRO_PORT = process.env.RCT_METRO_PORT || '8081';
+const METRO_PORT = process.env.RCT_METRO_PORT || '8081';
+export const METRO_URL = `http://localhost:${METRO_PORT}`;
+const STATUS_POLL_INTERVAL_MS = 250;
 
 /** Metro answers a busy port with a prompt or a stack trace, so the port is tried before anything starts. */
 export async function assertMetroPortIsFree(): Promise<void> {
@@ -20,22 +23,24 @@ export async function assertMetroPortIsFree(): Promise<void> {
   }
 }
 
+async function waitForMetro(): Promise<void> {
+  while (!(await fetch(`${METRO_URL}/status`).catch(() => null))?.ok) {
+    await setTimeout(STATUS_POLL_INTERVAL_MS);
+  }
+}
+
 /** Runs Metro until this process gets SIGINT, SIGTERM or SIGHUP, which ends Metro's whole process tree. */
 export async function runMetro(
   configPath: string,
   onReady: () => void,
 ): Promise<void> {
-  const {commands, result} = concurrently([
+  const {result} = concurrently([
     {
       name: 'metro',
       command: `react-native start --no-interactive --port ${METRO_PORT} --config ${configPath}`,
     },
   ]);
-  commands[0].stdout.subscribe(chunk => {
-    if (chunk.includes('Dev server ready')) {
-      onReady();
-    }
-  });
+  waitForMetro().then(onReady);
   await result.catch(() => {
     throw new UserError('Metro exited.');
   });

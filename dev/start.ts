@@ -8,7 +8,7 @@ import {DEFAULT_TILES_DIRECTORY} from '../server/src/tiles/writeTiles';
 import {prepareDatabase} from './prepareDatabase';
 import {prepareTiles} from './prepareTiles';
 import {createViteConfig} from './preview/createViteConfig';
-import {METRO_PORT, assertMetroPortIsFree, runMetro} from './runMetro';
+import {METRO_URL, assertMetroPortIsFree, runMetro} from './runMetro';
 
 const command = new Command('npm run dev --')
   .description('Starts the server, Metro and the browser preview.')
@@ -49,7 +49,7 @@ runCommand(async () => {
     simulatedWalk ? 'dev/phone/metro.config.js' : 'metro.config.js',
     () =>
       console.log(
-        `\nServer:  ${serverLine}\nMetro:   http://localhost:${METRO_PORT}\nPreview: ${previewUrl}\n`,
+        `\nServer:  ${serverLine}\nMetro:   ${METRO_URL}\nPreview: ${previewUrl}\n`,
       ),
   );
   process.exit();

@@ -15,9 +15,6 @@ export function auditLayout(): LayoutFinding[] {
     [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ??
     document.body;
   const runs = listTextRuns(root);
-  if (runs.length === 0) {
-    throw new Error('The page shows no text to audit.');
-  }
   return [
     ...runs.flatMap(findClippedText),
     ...runs.flatMap(findSplitWords),

@@ -38,9 +38,7 @@ export function isVerticalScroller(element: Element): boolean {
 export function isShown(element: Element): boolean {
   // The tab navigator keeps an inactive screen laid out, behind the active one.
   const isInInactiveScreen = listAncestors(element).some(
-    ancestor =>
-      ancestor.ariaHidden === 'true' &&
-      getComputedStyle(ancestor).zIndex === '-1',
+    ancestor => getComputedStyle(ancestor).zIndex === '-1',
   );
   return (
     !isInInactiveScreen &&

@@ -10,11 +10,17 @@ interface Shape {
 }
 
 function createShape(name: string, element: Element, boxes: Box[]): Shape {
+  const ancestors = listAncestors(element);
+  const scroller = ancestors.find(isVerticalScroller);
+  const clipBounds = ancestors
+    .slice(0, scroller && ancestors.indexOf(scroller))
+    .filter(ancestor => getComputedStyle(ancestor).overflowY === 'hidden')
+    .map(ancestor => ancestor.getBoundingClientRect());
   return {
     name,
     element,
-    boxes,
-    scroller: listAncestors(element).find(isVerticalScroller),
+    scroller,
+    boxes: boxes.map(box => clipBounds.reduce<Box>(intersectBoxes, box)),
   };
 }
 
@@ -46,16 +52,21 @@ function isOverlapping(first: Shape, second: Shape): boolean {
   );
 }
 
-/** True for a label with a background of its own on top of a drawing, such as the map's credit. */
-function isLabelOnGraphic(text: Shape, icon: Shape): boolean {
-  const isDrawnLater =
-    icon.element.compareDocumentPosition(text.element) &
-    Node.DOCUMENT_POSITION_FOLLOWING;
+/** True when `lower` is hidden from screen readers and lies under an opaque background of `upper`: the map under its credit, or a swipe action under its row. */
+function isCoveredByDesign(
+  {element: lower}: Shape,
+  {element: upper}: Shape,
+): boolean {
+  const isDrawnEarlier =
+    (lower.compareDocumentPosition(upper) &
+      Node.DOCUMENT_POSITION_FOLLOWING) !==
+    0;
   return (
-    isDrawnLater !== 0 &&
-    listAncestors(text.element).some(
+    isDrawnEarlier &&
+    lower.closest('[aria-hidden="true"]') !== null &&
+    listAncestors(upper).some(
       ancestor =>
-        !ancestor.contains(icon.element) &&
+        !ancestor.contains(lower) &&
         getComputedStyle(ancestor).backgroundColor.startsWith('rgb('),
     )
   );
@@ -73,17 +84,20 @@ export function findOverlappingText(
       words.flatMap(({boxes}) => boxes),
     ),
   );
-  const icons = listIconShapes(root);
+  const shapes = [...texts, ...listIconShapes(root)];
   return texts.flatMap((text, index) =>
-    [
-      ...texts.slice(index + 1).filter(other => isOverlapping(text, other)),
-      ...icons.filter(
-        icon => isOverlapping(text, icon) && !isLabelOnGraphic(text, icon),
-      ),
-    ].map(other => ({
-      kind: 'overlapping_text',
-      subject: text.name,
-      detail: `overlaps ${other.name}`,
-    })),
+    shapes
+      .slice(index + 1)
+      .filter(
+        other =>
+          isOverlapping(text, other) &&
+          !isCoveredByDesign(text, other) &&
+          !isCoveredByDesign(other, text),
+      )
+      .map(other => ({
+        kind: 'overlapping_text',
+        subject: text.name,
+        detail: `overlaps ${other.name}`,
+      })),
   );
 }

@@ -18,18 +18,21 @@ const EXTENSIONS = [
 ];
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
-/** ReanimatedSwipeable calls useAnimatedStyle without a dependency array, which requires the worklets Babel plugin. */
+/** Reanimated's hooks take their dependencies from the worklets Babel plugin, as on the phone. */
 function createWorkletsPlugin(): Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: {id: /react-native-gesture-handler\/.*ReanimatedSwipeable\.js/},
+      filter: {
+        id: [/ReanimatedSwipeable\.js/, `${ROOT_DIRECTORY}/src/**`],
+        code: /useAnimated|useDerivedValue/,
+      },
       async handler(code, id) {
         const result = await transformAsync(code, {
           filename: id,
           babelrc: false,
           configFile: false,
-          parserOpts: {plugins: ['jsx']},
+          parserOpts: {plugins: ['jsx', 'typescript']},
           plugins: ['react-native-worklets/plugin'],
         });
         return {code: result?.code ?? code, map: null};

@@ -10,6 +10,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./phone/main.tsx"></script>
+    <script type="module" src="./phone/main.ts"></script>
   </body>
 </html>

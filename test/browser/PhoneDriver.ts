@@ -59,11 +59,12 @@ export class PhoneDriver {
     await this.page.getByText(text).filter({visible: true}).first().waitFor();
   }
 
+  /** Waits for a frame first, so that React has run the effects that set timers. */
   async advanceTime(durationMs: number): Promise<void> {
-    await this.page.evaluate(
-      milliseconds => window.preview.clock.advance(milliseconds),
-      durationMs,
-    );
+    await this.page.evaluate(async milliseconds => {
+      await new Promise(requestAnimationFrame);
+      await window.preview.clock.advance(milliseconds);
+    }, durationMs);
   }
 
   /** Changes what the devices report, then lets one fix interval pass. */
@@ -110,12 +111,12 @@ export class PhoneDriver {
 
   /** Launches the app again with the same storage and conditions. */
   async restart(): Promise<void> {
-    await this.page.reload();
+    await this.page.evaluate(() => window.preview.restart());
     await this.waitForLaunch();
   }
 
   async waitForLaunch(): Promise<void> {
-    await this.page.getByRole('heading').first().waitFor({timeout: 30_000});
+    await this.page.getByRole('heading').first().waitFor();
     await this.advanceTime(FIX_INTERVAL_MS);
   }
 

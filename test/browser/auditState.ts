@@ -1,14 +1,14 @@
-import type {BrowserContext, Page} from 'playwright-core';
+import type {Page} from 'playwright-core';
 
-import {LANGUAGES, type Language} from '@gilnoon/domain';
+import {LANGUAGES} from '@gilnoon/domain';
 
-import {getPhoneUrl} from '../../dev/preview/phone/PreviewHandle';
+import type {LaunchOptions} from '../../dev/preview/phone/PreviewHandle';
 import {PHONE_SIZES} from '../../dev/preview/phoneSizes';
 import {PhoneDriver} from './PhoneDriver';
 import type {ScreenState} from './ScreenState';
 import {type Variant, formatVariant, hasVariant} from './variants';
 
-/** Resolves after the first animation frame that changes nothing in the document. */
+/** Resolves when the document has stopped changing. */
 async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     let previousMarkup;
@@ -35,29 +35,41 @@ async function applyVariant(
   await waitForStableLayout(page);
 }
 
-async function arrangeState(
+async function reinstallApp(
   page: Page,
-  {conditions, settings, hasTiles, arrange}: ScreenState,
-  language: Language,
-): Promise<void> {
+  options: LaunchOptions,
+): Promise<PhoneDriver> {
   await page.setViewportSize(PHONE_SIZES['390x844']);
-  await page.goto(getPhoneUrl({language, conditions, settings, hasTiles}));
-  const phone = new PhoneDriver(page, language);
+  await page.evaluate(
+    launchOptions => window.preview.reinstall(launchOptions),
+    options,
+  );
+  const phone = new PhoneDriver(page, options.language);
   await phone.waitForLaunch();
-  await arrange(phone);
+  return phone;
 }
 
 /**
- * Shows `state` in each of `variants` and calls `onShown` for it. Returns one line
- * for each layout finding, uncaught exception and failure to reach the state.
+ * Shows `state` on the phone `page` in each of `variants`. Returns one line for
+ * each layout finding, uncaught exception and failure to reach the state.
  */
 export async function auditState(
-  context: BrowserContext,
+  page: Page,
   state: ScreenState,
   variants: Variant[],
-  onShown?: (page: Page, variant: Variant) => Promise<void>,
+  saveScreenshot?: (variant: Variant) => Promise<void>,
 ): Promise<string[]> {
+  const {
+    conditions,
+    settings,
+    hasTiles,
+    arrange,
+    expectedFindings = [],
+  } = state;
   const faults: string[] = [];
+  const recordException = (error: Error): number =>
+    faults.push(`uncaught ${error.stack}`);
+  page.on('pageerror', recordException);
   for (const language of LANGUAGES) {
     const shownVariants = variants.filter(
       variant => variant.language === language && hasVariant(state, variant),
@@ -65,21 +77,24 @@ export async function auditState(
     if (shownVariants.length === 0) {
       continue;
     }
-    const page = await context.newPage();
-    page.on('pageerror', error =>
-      faults.push(`${language}: uncaught ${error.stack}`),
-    );
     try {
-      await arrangeState(page, state, language);
+      const isBaseMapDrawn = saveScreenshot !== undefined;
+      await arrange(
+        await reinstallApp(page, {
+          language,
+          conditions,
+          settings,
+          hasTiles,
+          isBaseMapDrawn,
+        }),
+      );
       for (const variant of shownVariants) {
         await applyVariant(page, variant);
-        await onShown?.(page, variant);
-        const findings = await page.evaluate(() =>
-          window.preview.auditLayout(),
-        );
+        await saveScreenshot?.(variant);
+        const findings = await page.evaluate(() => window.auditLayout());
         faults.push(
           ...findings
-            .filter(({kind}) => !state.expectedFindings?.includes(kind))
+            .filter(({kind}) => !expectedFindings.includes(kind))
             .map(
               ({kind, subject, detail}) =>
                 `${formatVariant(variant)}: ${kind}: "${subject}" ${detail}`,
@@ -92,7 +107,7 @@ export async function auditState(
         `${language}: ${(error as Error).message.trim()}\nThe page shows: ${pageText}`,
       );
     }
-    await page.close();
   }
+  page.off('pageerror', recordException);
   return faults;
 }

@@ -1,6 +1,4 @@
-import {getPhoneUrl} from '../../dev/preview/phone/PreviewHandle';
 import {PHONE_SIZES} from '../../dev/preview/phoneSizes';
-import {PhoneDriver} from './PhoneDriver';
 import {openPreview} from './openPreview';
 
 let preview;
@@ -8,10 +6,8 @@ let page;
 
 beforeAll(async () => {
   preview = await openPreview();
-  page = await preview.context.newPage();
+  page = await preview.openPhonePage();
   await page.setViewportSize(PHONE_SIZES['390x844']);
-  await page.goto(getPhoneUrl({language: 'en', settings: {mapVisible: false}}));
-  await new PhoneDriver(page, 'en').waitForLaunch();
 });
 
 afterAll(() => preview?.close());
@@ -20,7 +16,7 @@ afterAll(() => preview?.close());
 async function auditMarkup(markup) {
   const findings = await page.evaluate(html => {
     document.body.innerHTML = `<div style="padding: 60px 16px; color: #fff; font: 20px Pretendard-Medium">${html}</div>`;
-    return window.preview.auditLayout();
+    return window.auditLayout();
   }, markup);
   return findings.map(({kind}) => kind);
 }
@@ -52,6 +48,7 @@ test.each([
   ['a ratio of 7.0:1', '<div style="background: #fff; color: #595959">Toilet</div>'],
   ['a labeled 56 px control', `Toilet <div role="button" aria-label="Back" style="${CONTROL_STYLE}"></div>`],
   ['text that scrolls under a fixed bar', '<div style="height: 40px; overflow-y: auto">One<br>Two<br>Three</div><div>Start</div>'],
+  ['a hidden action under an opaque row', '<div aria-hidden="true">Delete</div><div style="margin-top: -20px; background: #000">Toilet</div>'],
   ['text behind an open sheet', '<div style="color: #111">Toilet</div><div aria-modal="true">Rename</div>'],
 ])('reports nothing for %s', async (_description, markup) => {
   expect(await auditMarkup(markup)).toEqual([]);

@@ -1,13 +1,15 @@
-import type {BrowserContext} from 'playwright-core';
+import type {BrowserContext, Page} from 'playwright-core';
 
+import {getPhoneUrl} from '../../dev/preview/phone/PreviewHandle';
 import {launchChromium} from './launchChromium';
 import {startPreviewServer} from './startPreviewServer';
 
 const ACTION_TIMEOUT_MS = 15_000;
 
 export interface PreviewSession {
-  /** Each of its pages is a phone with empty storage. */
   context: BrowserContext;
+  /** Opens phone.html without the control panel, so that the phone's clock stands still. */
+  openPhonePage(): Promise<Page>;
   close(): Promise<void>;
 }
 
@@ -33,6 +35,12 @@ export async function openPreview({
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return {
     context,
+    async openPhonePage() {
+      const page = await context.newPage();
+      await page.goto(getPhoneUrl({language: 'en', isBaseMapDrawn: false}));
+      await page.waitForFunction(() => window.preview !== undefined);
+      return page;
+    },
     async close() {
       await browser.close();
       server.close();

@@ -11,7 +11,9 @@ import {auditState} from './auditState';
 import {openPreview} from './openPreview';
 import {
   FULL_MATRIX,
+  type Variant,
   type VariantMatrix,
+  hasVariant,
   formatVariant,
   listVariants,
 } from './variants';
@@ -104,23 +106,22 @@ runCommand(async () => {
   const preview = await openPreview({
     deviceScaleFactor: Number(options.pixelRatio),
   });
+  const page = await preview.openPhonePage();
   let shownCount = 0;
   let faultCount = 0;
   for (const [name, state] of states) {
+    const saveVariant = (variant: Variant): Promise<void> =>
+      saveScreenshot(
+        page,
+        path.join(options.output, `${name}-${formatVariant(variant)}.png`),
+      );
     const faults = await auditState(
-      preview.context,
+      page,
       state,
       variants,
-      async (page, variant) => {
-        shownCount++;
-        if (!options.auditOnly) {
-          await saveScreenshot(
-            page,
-            path.join(options.output, `${name}-${formatVariant(variant)}.png`),
-          );
-        }
-      },
+      options.auditOnly ? undefined : saveVariant,
     );
+    shownCount += variants.filter(variant => hasVariant(state, variant)).length;
     console.log([name, ...faults].join('\n  '));
     faultCount += faults.length;
   }

@@ -2,7 +2,7 @@ import {type ReactElement, useRef, useState} from 'react';
 
 import type {Language} from '@gilnoon/domain';
 
-import {getPhoneUrl} from '../phone/PreviewHandle';
+import {type LaunchOptions, getPhoneUrl} from '../phone/PreviewHandle';
 import {PHONE_SIZES, type PhoneSizeName} from '../phoneSizes';
 import {Card} from './Card';
 import {ChoiceGroup} from './ChoiceGroup';
@@ -18,19 +18,16 @@ export function PreviewPage(): ReactElement {
   const [language, setLanguage] = useState<Language>(
     navigator.language.startsWith('ko') ? 'ko' : 'en',
   );
-  const [sizeName, setSizeName] = useState<PhoneSizeName>('390x844');
+  const [sizeName, setSizeName] = useState<PhoneSizeName>(
+    innerHeight > PHONE_SIZES['390x844'].height ? '390x844' : '360x640',
+  );
   const [speedFactor, setSpeedFactor] = useState(5);
   const snapshot = usePhone(frameRef, speedFactor);
 
-  function restartApp(): void {
-    frameRef.current?.contentWindow?.location.reload();
-  }
-
-  function reinstallApp(): void {
-    snapshot?.phone.walker.stop();
-    sessionStorage.clear();
-    restartApp();
-  }
+  const launchOptions: LaunchOptions = {
+    language,
+    conditions: {locationAccess: 'undetermined'},
+  };
 
   return (
     <main>
@@ -38,10 +35,7 @@ export function PreviewPage(): ReactElement {
         <iframe
           ref={frameRef}
           title="Phone"
-          src={getPhoneUrl({
-            language,
-            conditions: {locationAccess: 'undetermined'},
-          })}
+          src={getPhoneUrl(launchOptions)}
           {...PHONE_SIZES[sizeName]}
         />
         {snapshot?.conditions.isForeground === false && (
@@ -84,8 +78,10 @@ export function PreviewPage(): ReactElement {
             onChange={setSizeName}
           />
           <div className="buttons">
-            <button onClick={restartApp}>Restart the app</button>
-            <button onClick={reinstallApp}>Reinstall the app</button>
+            <button onClick={snapshot?.phone.restart}>Restart the app</button>
+            <button onClick={() => snapshot?.phone.reinstall(launchOptions)}>
+              Reinstall the app
+            </button>
           </div>
         </Card>
       </div>

@@ -72,8 +72,8 @@ header {
 
 .controls {
   display: grid;
+  grid-template-columns: 460px;
   gap: 12px;
-  width: 460px;
 }
 .card {
   display: flex;
@@ -107,7 +107,7 @@ header {
 .log {
   flex: 1 1 300px;
   max-width: 520px;
-  height: 864px;
+  height: min(864px, 100vh - 36px);
 }
 .log ol {
   margin: 0;

@@ -23,9 +23,7 @@ export function usePhone(
   const [snapshot, setSnapshot] = useState<PhoneSnapshot | null>(null);
 
   useEffect(() => {
-    // A reload abandons the pending advance of the previous phone, so this is tracked per phone.
-    let advancingPhone: PreviewHandle | null = null;
-    const interval = setInterval(async () => {
+    const interval = setInterval(() => {
       const phone = frameRef.current?.contentWindow?.preview;
       setSnapshot(
         phone
@@ -36,17 +34,9 @@ export function usePhone(
             }
           : null,
       );
-      if (!phone || phone === advancingPhone) {
-        return;
-      }
-      advancingPhone = phone;
-      try {
-        await phone.clock.advance(
-          TICK_INTERVAL_MS * (phone.walker.isWalking() ? speedFactor : 1),
-        );
-      } finally {
-        advancingPhone = null;
-      }
+      phone?.clock.advance(
+        TICK_INTERVAL_MS * (phone.walker.isWalking() ? speedFactor : 1),
+      );
     }, TICK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [frameRef, speedFactor]);

@@ -8,12 +8,14 @@ import type {VirtualClock} from './createVirtualClock';
 /** Passed to phone.html as JSON in the `launch` query parameter. */
 export interface LaunchOptions {
   language: Language;
-  /** The conditions of the tab's first launch. */
+  /** The conditions of the first launch. */
   conditions?: Partial<PhoneConditions>;
   /** Stored before the launch. */
   settings?: Partial<Settings>;
   /** With `false`, every tile request fails. */
   hasTiles?: boolean;
+  /** `false` saves the cost of WebGL where nobody sees the map. */
+  isBaseMapDrawn?: boolean;
 }
 
 export function getPhoneUrl(options: LaunchOptions): string {
@@ -24,12 +26,16 @@ export function getPhoneUrl(options: LaunchOptions): string {
 export interface PreviewHandle extends SimulatedPhone {
   clock: VirtualClock;
   updateSettings(changes: Partial<Settings>): void;
-  auditLayout(): LayoutFinding[];
+  /** Launches the app again with the same storage and conditions, and replaces `window.preview`. */
+  restart(): Promise<void>;
+  /** Like `restart`, but with empty storage. */
+  reinstall(options: LaunchOptions): Promise<void>;
 }
 
 declare global {
   interface Window {
     /** Undefined until the app is mounted. */
     preview: PreviewHandle;
+    auditLayout(): LayoutFinding[];
   }
 }

@@ -10,13 +10,14 @@ interface Timer {
   callback(): void;
 }
 
-/** Resolves in a new task, so that every pending promise callback has run. Unlike a timer, it has no minimum delay. */
-function waitForNextTask(): Promise<unknown> {
-  const {port1, port2} = new MessageChannel();
-  return new Promise(resolve => {
-    port1.onmessage = resolve;
-    port2.postMessage(null);
-  }).finally(() => port1.close());
+/** Longer than any chain of promise callbacks that a timer of the app starts. */
+const MICROTASK_COUNT = 100;
+
+/** Lets promise callbacks run. Waiting for a task instead would render every intermediate state of a walk. */
+async function flushMicrotasks(): Promise<void> {
+  for (let count = 0; count < MICROTASK_COUNT; count++) {
+    await Promise.resolve();
+  }
 }
 
 /** A clock that moves only when it is advanced, so that a walk can be sped up and a screen state held. */
@@ -37,12 +38,12 @@ export function createVirtualClock(startMs: number): VirtualClock {
     },
     async advance(durationMs) {
       const endMs = nowMs + durationMs;
-      await waitForNextTask();
+      await flushMicrotasks();
       while (timers.length > 0 && timers[0].dueMs <= endMs) {
         const [timer] = timers.splice(0, 1);
         nowMs = timer.dueMs;
         timer.callback();
-        await waitForNextTask();
+        await flushMicrotasks();
       }
       nowMs = endMs;
     },

@@ -8,11 +8,10 @@ import {saveSettings} from '@/runtime/settingsStorage';
 import {DEFAULT_SETTINGS} from '@gilnoon/domain';
 
 import {App} from '../../../App';
-import {auditLayout} from '../../layoutAudit/auditLayout';
 import {createSampleBackend} from '../../standIns/backend/createSampleBackend';
 import {createSimulatedPhone} from '../../standIns/createSimulatedPhone';
 import {createPreviewMapRenderer} from '../map/createPreviewMapRenderer';
-import type {LaunchOptions} from './PreviewHandle';
+import type {LaunchOptions, PreviewHandle} from './PreviewHandle';
 import {createVirtualClock} from './createVirtualClock';
 import {
   loadConditions,
@@ -21,18 +20,24 @@ import {
   sessionKeyValueStore,
 } from './sessionPersistence';
 
-async function launchApp({
-  language,
-  conditions,
-  settings,
-  hasTiles = true,
-}: LaunchOptions): Promise<void> {
+export async function launchApp(
+  options: LaunchOptions,
+): Promise<PreviewHandle> {
+  const {
+    language,
+    conditions,
+    settings,
+    hasTiles = true,
+    isBaseMapDrawn = true,
+  } = options;
   const [database] = await Promise.all([
     openSessionDatabase(),
     ...[...document.fonts].map(font => font.load()),
   ]);
   const clock = createVirtualClock(Date.now());
-  const tilesPath = hasTiles ? 'tiles' : 'missing-tiles';
+  const map = createPreviewMapRenderer(
+    `${location.origin}/${hasTiles ? 'tiles' : 'missing-tiles'}/{z}/{x}/{y}.pbf`,
+  );
   const phone = createSimulatedPhone({
     backend: HAS_SERVER
       ? createBackendApi({baseUrl: '/api', language, clock})
@@ -42,9 +47,7 @@ async function launchApp({
     database,
     keyValueStore: sessionKeyValueStore,
     language,
-    map: createPreviewMapRenderer(
-      `${location.origin}/${tilesPath}/{z}/{x}/{y}.pbf`,
-    ),
+    map: isBaseMapDrawn ? map : {...map, BaseMap: () => null},
     systemFontScale: 1,
   });
   persistConditions(phone.state);
@@ -53,17 +56,29 @@ async function launchApp({
   }
 
   document.documentElement.lang = language;
-  const {store} = getAppRuntime(phone.services);
-  createRoot(document.getElementById('root')!).render(
-    <App services={phone.services} />,
-  );
-  window.preview = {
+  const {store, dispose} = getAppRuntime(phone.services);
+  const root = createRoot(document.getElementById('root')!);
+  root.render(<App services={phone.services} />);
+
+  /** The timers of this launch end with it, because nothing advances its clock any more. */
+  function terminateApp(): void {
+    root.unmount();
+    dispose();
+  }
+
+  return {
     ...phone,
     clock,
     updateSettings: changes =>
       store.set(settingsAtom, {...store.get(settingsAtom), ...changes}),
-    auditLayout,
+    async restart() {
+      terminateApp();
+      window.preview = await launchApp({...options, settings: undefined});
+    },
+    async reinstall(newOptions) {
+      terminateApp();
+      sessionStorage.clear();
+      window.preview = await launchApp(newOptions);
+    },
   };
 }
-
-launchApp(JSON.parse(new URLSearchParams(location.search).get('launch')!));
