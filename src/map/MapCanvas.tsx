@@ -1,26 +1,23 @@
 import {type PropsWithChildren, type ReactElement, useMemo} from 'react';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import {useServices} from '@/runtime/AppRuntimeContext';
 import {useThemeColors} from '@/theme/useTheme';
 
 import type {MapCamera} from './MapRenderer';
+import type {Angle} from './MapRotation';
 import {createMapStyle} from './createMapStyle';
 import {useMapLayout} from './useMapLayout';
 
 interface MapCanvasProps extends PropsWithChildren {
   camera: MapCamera;
-  /** The compass direction that is up on the screen. */
-  upBearingDeg: SharedValue<number>;
+  angle: Angle;
 }
 
 /** The north-up map and its overlays, rotated together on the UI thread: a turn renders no component and no tile. */
 export function MapCanvas({
   camera,
-  upBearingDeg,
+  angle,
   children,
 }: MapCanvasProps): ReactElement {
   const {BaseMap, tileUrlTemplate} = useServices().map;
@@ -35,16 +32,12 @@ export function MapCanvas({
     () => <BaseMap mapStyle={mapStyle} camera={camera} />,
     [BaseMap, mapStyle, camera],
   );
-  const rotationStyle = useAnimatedStyle(
-    () => ({transform: [{rotate: `${-upBearingDeg.value}deg`}]}),
-    [upBearingDeg],
-  );
   return (
     <Animated.View
       testID="map-canvas"
       style={[
         {position: 'absolute', width: canvasSize, height: canvasSize},
-        rotationStyle,
+        {transform: [{rotate: angle}]},
       ]}>
       {baseMap}
       {children}

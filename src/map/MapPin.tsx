@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import {type Glyph, Icon} from '@/components/Icon';
 import {useThemeColors} from '@/theme/useTheme';
 
+import type {Angle} from './MapRotation';
 import type {Point} from './projection';
 import {getMarkerBox, useMapLayout} from './useMapLayout';
 
@@ -16,22 +14,17 @@ interface MapPinProps {
   point: Point;
   glyph: Glyph;
   isHazard?: boolean;
-  /** The rotation of the enclosing `MapCanvas`, which the pin undoes to stay upright. */
-  upBearingDeg: SharedValue<number>;
+  angle: Angle;
 }
 
 export function MapPin({
   point,
   glyph,
   isHazard = false,
-  upBearingDeg,
+  angle,
 }: MapPinProps): ReactElement {
   const colors = useThemeColors();
   const {canvasSize, pinSize} = useMapLayout();
-  const uprightStyle = useAnimatedStyle(
-    () => ({transform: [{rotate: `${upBearingDeg.value}deg`}]}),
-    [upBearingDeg],
-  );
   return (
     <Animated.View
       testID="map-pin"
@@ -44,8 +37,8 @@ export function MapPin({
           borderWidth: 2.5,
           borderColor: isHazard ? colors.onHazard : colors.background,
           backgroundColor: isHazard ? colors.hazard : colors.text,
+          transform: [{rotate: angle}],
         },
-        uprightStyle,
       ]}>
       <Icon
         glyph={glyph}

@@ -1,7 +1,6 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import MapPinGlyph from 'lucide-react-native/icons/map-pin';
 import {type ReactElement, useMemo} from 'react';
-import {useDerivedValue} from 'react-native-reanimated';
 
 import {getHazardGlyph} from '@/components/icons/getHazardGlyph';
 import {useSetting} from '@/hooks/useSetting';
@@ -10,6 +9,7 @@ import type {Route} from '@gilnoon/domain';
 import {MapCanvas} from './MapCanvas';
 import {MapFrame} from './MapFrame';
 import {MapPin} from './MapPin';
+import {getMapRotation} from './MapRotation';
 import {RouteLine} from './RouteLine';
 import {StartRing} from './StartRing';
 import {layOutRoute} from './layOutRoute';
@@ -21,7 +21,7 @@ export function RouteMap({route}: {route: Route}): ReactElement | null {
   const mapLayout = useMapLayout();
   const {camera, upBearingDeg, linePoints, destinationPoint, hazardPins} =
     useMemo(() => layOutRoute(route, mapLayout), [route, mapLayout]);
-  const sharedBearingDeg = useDerivedValue(() => upBearingDeg, [upBearingDeg]);
+  const {canvasAngle, pinAngle} = getMapRotation(upBearingDeg);
   if (!isMapVisible) {
     return null;
   }
@@ -29,7 +29,7 @@ export function RouteMap({route}: {route: Route}): ReactElement | null {
     route.destination.entranceId === null ? MapPinGlyph : DoorOpen;
   return (
     <MapFrame>
-      <MapCanvas camera={camera} upBearingDeg={sharedBearingDeg}>
+      <MapCanvas camera={camera} angle={canvasAngle}>
         <RouteLine points={linePoints} />
         {hazardPins.map(({step, point}) => (
           <MapPin
@@ -37,14 +37,14 @@ export function RouteMap({route}: {route: Route}): ReactElement | null {
             isHazard
             point={point}
             glyph={getHazardGlyph(step)}
-            upBearingDeg={sharedBearingDeg}
+            angle={pinAngle}
           />
         ))}
         <StartRing point={linePoints[0]} />
         <MapPin
           point={destinationPoint}
           glyph={destinationGlyph}
-          upBearingDeg={sharedBearingDeg}
+          angle={pinAngle}
         />
       </MapCanvas>
     </MapFrame>

@@ -10,7 +10,7 @@ import {HeadingArrow} from './HeadingArrow';
 import {MapCanvas} from './MapCanvas';
 import {MapPin} from './MapPin';
 import {dropOverlapping, getZoom, projectPosition} from './projection';
-import {useAnimatedHeading} from './useAnimatedHeading';
+import {useHeadingRotation} from './useHeadingRotation';
 import {useMapLayout} from './useMapLayout';
 
 const MAX_PIN_COUNT = 6;
@@ -42,7 +42,7 @@ export function SurroundingsScene({
   places,
 }: SurroundingsSceneProps): ReactElement {
   const {height, pinSize} = useMapLayout();
-  const headingDeg = useAnimatedHeading();
+  const {canvasAngle, pinAngle} = useHeadingRotation();
   // The list origin moves only after a real move, so GPS noise does not change the zoom.
   const origin = useAtomValue(listOriginAtom) ?? center;
   const zoom = getZoom(
@@ -61,13 +61,13 @@ export function SurroundingsScene({
 
   return (
     <>
-      <MapCanvas camera={camera} upBearingDeg={headingDeg}>
+      <MapCanvas camera={camera} angle={canvasAngle}>
         {pins.map(({place, point}) => (
           <MapPin
             key={place.id}
             point={point}
             glyph={CATEGORY_GLYPHS[place.category]}
-            upBearingDeg={headingDeg}
+            angle={pinAngle}
           />
         ))}
       </MapCanvas>

@@ -55,6 +55,7 @@ export function layOutRoute(
     width: width - inset,
     height: height - inset,
   });
+  const linePoints = polyline.map(vertex => projectPosition(camera, vertex));
   const destinationPoint = projectPosition(camera, destination);
   const hazardPins = steps
     .filter(step => step.hazard !== 'none')
@@ -63,8 +64,11 @@ export function layOutRoute(
   return {
     camera,
     upBearingDeg,
-    linePoints: polyline.map(vertex => projectPosition(camera, vertex)),
+    linePoints,
     destinationPoint,
-    hazardPins: dropOverlapping(hazardPins, pinSize, [destinationPoint]),
+    hazardPins: dropOverlapping(hazardPins, pinSize, [
+      linePoints[0],
+      destinationPoint,
+    ]),
   };
 }

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
 
 import {advanceTime, renderApp} from '../renderApp';
 import {openRouteSetup} from '../routeSetupActions';
@@ -11,7 +12,7 @@ async function turnTo(app, headingDeg) {
 }
 
 function getRotationDeg(element) {
-  return parseFloat(element.props.jestAnimatedStyle.value.transform[0].rotate);
+  return parseFloat(getAnimatedStyle(element).transform[0].rotate);
 }
 
 test('the map is hidden from the screen reader', async () => {

@@ -19,10 +19,14 @@ const SPEECH_DURATION_MS = 10_000;
 
 const sampleBackend = createSampleBackend('en');
 
-/** Launches the app with a recorded `fetchRoute`. */
+/** Launches the app with a recorded `fetchRoute`, and without the map, which has its own tests. */
 async function launchApp(options = {}) {
   const fetchRoute = jest.fn(sampleBackend.fetchRoute);
-  const app = await renderApp({...options, backend: {fetchRoute}});
+  const app = await renderApp({
+    ...options,
+    settings: {mapVisible: false},
+    backend: {fetchRoute},
+  });
   return {...app, fetchRoute};
 }
 
@@ -281,6 +285,18 @@ describe('Start', () => {
     });
   });
 
+  test('cuts the spoken summary short for the first instruction', async () => {
+    const app = await launchApp();
+    await openRouteSetup('Sky Garden');
+    await advanceTime(3000);
+    expect(app.log.getTexts('speech').at(-1)).toMatch(/^Sky Garden: /);
+
+    await pressControl('Start');
+    await advanceTime(2000);
+
+    expect(app.log.getTexts('speech').at(-1)).toMatch(/^Guidance started/);
+  });
+
   test('begins the route where the walker has moved to', async () => {
     const app = await launchApp();
     await openRouteSetup(LIBRARY);
@@ -356,7 +372,7 @@ describe('step preview', () => {
     await pressControl(/^Preview/);
     await advanceTime(SPEECH_DURATION_MS);
     app.log.clear();
-    await pressControl('Read aloud');
+    await pressControl('Listen');
     return app;
   }
 
@@ -367,7 +383,7 @@ describe('step preview', () => {
     expect(app.log.getTexts('speech').map(text => text.split('.')[0])).toEqual(
       app.getRoute().steps.map(step => `Step ${step.index + 1}`),
     );
-    expect(screen.getByLabelText('Read aloud')).toBeVisible();
+    expect(screen.getByLabelText('Listen')).toBeVisible();
   });
 
   test('stops reading when it is closed', async () => {

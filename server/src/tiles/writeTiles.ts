@@ -1,4 +1,4 @@
-import {mkdir, mkdtemp, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {UserError} from '../UserError';
@@ -48,13 +48,11 @@ export async function writeTiles({
 }: WriteTilesOptions): Promise<TileStatistics> {
   const features = await collectMapFeatures(osm);
 
-  await mkdir(outputDirectory, {recursive: true});
-  const stagingDirectory = await mkdtemp(
-    path.join(outputDirectory, '.staging-'),
-  );
+  const stagingDirectory = path.join(outputDirectory, '.staging');
+  // A killed run can have left one.
+  await rm(stagingDirectory, {recursive: true, force: true});
   try {
-    const stagedTiles = path.join(stagingDirectory, 'tiles');
-    const statistics = await writeTileFiles(features, stagedTiles);
+    const statistics = await writeTileFiles(features, stagingDirectory);
     if (statistics.tileCount === 0) {
       throw new UserError(
         'The OSM data has no road or building in a service area, or is not sorted with nodes first. The existing tiles are unchanged.',
@@ -66,7 +64,7 @@ export async function writeTiles({
     // The manifest is absent during the swap, so it never describes the wrong tiles.
     await rm(manifestPath, {force: true});
     await rm(tilesDirectory, {recursive: true, force: true});
-    await rename(stagedTiles, tilesDirectory);
+    await rename(stagingDirectory, tilesDirectory);
     await writeFile(manifestPath, JSON.stringify({isSample}));
     return statistics;
   } finally {

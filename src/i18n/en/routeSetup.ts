@@ -103,8 +103,8 @@ export default {
       'You can preview this route. To start it, turn on precise location.',
     location_uncertain:
       'Location uncertain. Start is on hold until it is found again.',
-    far_from_start:
-      'You are {{distance}} from this start. Preview the steps, or get a route from here.',
+    far_from_start: 'You are {{distance}} from this start.',
+    farFromStartOffer: 'Preview the steps, or get a route from here.',
     cleared: 'Ready to start.',
   },
   remedy: {
@@ -121,7 +121,7 @@ export default {
       'This phone has no English voice, so Gilnoon cannot speak. Add one in the text-to-speech settings.',
   },
   picker: {
-    title: {start: 'Start from', destination: 'Go to'},
+    title: {start: 'From', destination: 'To'},
     saved: 'Saved places',
     exits: 'Subway exits nearby',
     nearby: 'Places nearby',
@@ -131,7 +131,7 @@ export default {
     title: 'Steps',
     number: 'Step {{number}}',
     continueFor: 'Continue for {{distance}}.',
-    readAloud: 'Read aloud',
+    readAloud: 'Listen',
     stopReading: 'Stop',
     stopped: 'Stopped reading',
   },

@@ -4,7 +4,7 @@ export default {
   notChosen: '선택 안 함',
   choose: '선택',
   change: '변경',
-  loading: '경로를 찾는 중',
+  loading: '경로 찾는 중',
   startGuidance: '안내 시작',
   starting: '준비 중',
   start: {
@@ -85,7 +85,7 @@ export default {
       body: '출발지와 목적지가 같은 곳입니다.',
     },
     offline: {
-      title: '오프라인에서는 경로를 찾을 수 없습니다',
+      title: '오프라인이라 경로를 찾을 수 없습니다',
       body: '인터넷 연결을 확인하고 다시 시도하세요.',
     },
     no_route: {
@@ -102,8 +102,8 @@ export default {
       '경로는 미리 볼 수 있습니다. 안내를 시작하려면 정확한 위치를 켜 주세요.',
     location_uncertain:
       '위치가 정확하지 않습니다. 위치를 다시 찾으면 시작할 수 있습니다.',
-    far_from_start:
-      '출발지에서 {{distance}} 떨어져 있습니다. 경로를 미리 보거나 현재 위치에서 출발하세요.',
+    far_from_start: '출발지에서 {{distance}} 떨어져 있습니다.',
+    farFromStartOffer: '경로를 미리 보거나 현재 위치에서 출발할 수 있습니다.',
     cleared: '안내를 시작할 수 있습니다.',
   },
   remedy: {

@@ -39,19 +39,6 @@ export function RouteSetupScreen({
   const {canStart, isStarting, start} = useStartGuidance(plannedRoute);
   useSpokenStatus(endpoints, status, caveat);
 
-  const endpointCard = (
-    <EndpointCard endpoints={endpoints} onSelectEntrance={selectEntrance} />
-  );
-  const routeMap = status.kind === 'ready' && (
-    <RouteMap route={status.plan.route} />
-  );
-  const caveatNotice = status.kind === 'ready' && caveat && (
-    <StartCaveatNotice
-      caveat={caveat}
-      endpoints={endpoints}
-      onRouteFromHere={() => navigation.setParams({start: undefined})}
-    />
-  );
   const result = match(status)
     .with({kind: 'loading'}, () => <RouteSkeleton />)
     .with({kind: 'ready'}, ({plan}) => <RouteSummary plan={plan} />)
@@ -63,37 +50,38 @@ export function RouteSetupScreen({
       />
     ))
     .exhaustive();
+  const caveatNotice = status.kind === 'ready' && caveat && (
+    <StartCaveatNotice
+      caveat={caveat}
+      endpoints={endpoints}
+      onRouteFromHere={() => navigation.setParams({start: undefined})}
+    />
+  );
+  const startButton = (
+    <Button
+      icon={Navigation2}
+      label={t(isStarting ? 'starting' : 'startGuidance')}
+      confirmation={t('starting')}
+      disabled={!canStart || isStarting}
+      onPress={start}
+    />
+  );
 
+  // From 200% text the card alone fills the screen, so the result comes first and a refusal gets the full height.
   return (
     <ScreenFrame>
       <ScrollLayout
         primaryAction={
-          <Button
-            icon={Navigation2}
-            label={t(isStarting ? 'starting' : 'startGuidance')}
-            confirmation={t('starting')}
-            disabled={!canStart || isStarting}
-            onPress={start}
-          />
+          isStacked && status.kind === 'problem' ? null : startButton
         }>
         <BackHeader title={t('title')} />
         <SpeechNotice />
-        {/* From 200% text the card alone fills the screen, so the result comes first. */}
-        {isStacked ? (
-          <>
-            {caveatNotice}
-            {result}
-            {endpointCard}
-            {routeMap}
-          </>
-        ) : (
-          <>
-            {endpointCard}
-            {caveatNotice}
-            {routeMap}
-            {result}
-          </>
-        )}
+        {isStacked && caveatNotice}
+        {isStacked && result}
+        <EndpointCard endpoints={endpoints} onSelectEntrance={selectEntrance} />
+        {!isStacked && caveatNotice}
+        {status.kind === 'ready' && <RouteMap route={status.plan.route} />}
+        {!isStacked && result}
       </ScrollLayout>
     </ScreenFrame>
   );

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {joinSentences} from '@/places/describePlace';
 import {useLiveDescription} from '@/places/useLiveDescription';
-import {useAnnouncer} from '@/runtime/AppRuntimeContext';
+import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
 
 import {type Endpoints, getEndpointPosition} from '../Endpoint';
@@ -26,7 +26,7 @@ export function useSpokenStatus(
   caveat: StartCaveat | null,
 ): void {
   const {t, i18n} = useTranslation('routeSetup');
-  const announcer = useAnnouncer();
+  const {announcer} = useAppRuntime();
   const describeDirection = useLiveDescription();
   const isFocused = useIsFocused();
   const lastAnnounced = useRef<Announced>(null);
@@ -35,9 +35,11 @@ export function useSpokenStatus(
 
   function describeCaveat(): string | null {
     if (caveat?.kind === 'far_from_start') {
-      return t('caveat.far_from_start', {
-        distance: formatSpokenDistance(i18n, caveat.distanceM),
-      });
+      const distance = formatSpokenDistance(i18n, caveat.distanceM);
+      return joinSentences([
+        t('caveat.far_from_start', {distance}),
+        t('caveat.farFromStartOffer'),
+      ]);
     }
     return caveat && t(`caveat.${caveat.kind}`);
   }
@@ -73,6 +75,15 @@ export function useSpokenStatus(
       announcer.announce(text);
     }
   });
+
+  // A summary takes up to 20 s. It must not delay the next route's summary, another screen or the first instruction.
+  useEffect(
+    () =>
+      isFocused
+        ? () => announcer.cancel(({kind}) => kind === 'announcement')
+        : undefined,
+    [announcer, isFocused, endpoints, statusKey],
+  );
 
   useEffect(() => {
     if (isFocused) {
