@@ -45,8 +45,10 @@ const KIND_PENALTIES_M: Partial<Record<EdgeKind, number>> = {
 
 /** A position between the carriageways that has a path this near is on an island or a platform. */
 const ISLAND_RADIUS_M = 8;
-/** Keeps a position among the lanes from snapping to a distant path. */
-const MAX_UNLINKED_DISTANCE_M = 45;
+/** A start among the lanes is usually GPS drift, which reaches about this far. */
+const MAX_UNLINKED_START_M = 40;
+/** A destination deeper in the roadway belongs to no side, and no sidewalk comes near enough to arrive. */
+const MAX_UNLINKED_DESTINATION_M = 10;
 
 function isSnappable({kind, level}: GraphEdge): boolean {
   return level !== 'underground' && !EXCLUDED_KINDS.includes(kind);
@@ -117,6 +119,7 @@ export function createSnapper({edges, obstacles}: Graph): Snapper {
   function findPositionSnaps(
     position: Point,
     radiusM: number,
+    maxUnlinkedDistanceM: number,
   ): Map<number, Snap> {
     const location = locateInRoadway(
       position,
@@ -127,21 +130,26 @@ export function createSnapper({edges, obstacles}: Graph): Snapper {
     }
     const islandSnaps =
       location === 'median' ? findSnaps(position, ISLAND_RADIUS_M, true) : [];
-    return new Map([
-      ...findSnaps(position, Math.min(radiusM, MAX_UNLINKED_DISTANCE_M), false),
-      ...islandSnaps,
-    ]);
+    const sidewalkSnaps = [...findSnaps(position, radiusM, false)].filter(
+      ([, snap]) =>
+        getPlanarDistanceM(position, snap.point) <= maxUnlinkedDistanceM,
+    );
+    return new Map([...sidewalkSnaps, ...islandSnaps]);
   }
 
   return (start, destination) => {
     for (const radiusM of SEARCH_RADII_M) {
-      const destinationSnaps = findPositionSnaps(destination, radiusM);
-      const pairs = [...findPositionSnaps(start, radiusM)].flatMap(
-        ([component, startSnap]): [Snap, Snap][] => {
-          const destinationSnap = destinationSnaps.get(component);
-          return destinationSnap ? [[startSnap, destinationSnap]] : [];
-        },
+      const destinationSnaps = findPositionSnaps(
+        destination,
+        radiusM,
+        MAX_UNLINKED_DESTINATION_M,
       );
+      const pairs = [
+        ...findPositionSnaps(start, radiusM, MAX_UNLINKED_START_M),
+      ].flatMap(([component, startSnap]): [Snap, Snap][] => {
+        const destinationSnap = destinationSnaps.get(component);
+        return destinationSnap ? [[startSnap, destinationSnap]] : [];
+      });
       pairs.sort(
         (first, second) =>
           first[0].scoreM +

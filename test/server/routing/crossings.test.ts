@@ -40,7 +40,7 @@ describe('major roads', () => {
     const route = map.getRoute('1', '2');
     const step = route.steps.find(({hazard}) => hazard === 'crosswalk')!;
 
-    expect(getDistanceM(step, map.points.M)).toBeCloseTo(8, 0);
+    expect(getDistanceM(step, map.points.M)).toBeCloseTo(7, 0);
     expect(step.text).toMatch(
       /^Crosswalk on your right\. Teheran-ro, 15 meters across\. Traffic signal\. Tactile paving\./,
     );
@@ -115,6 +115,18 @@ describe('major roads', () => {
     ]);
   });
 
+  test('a city axis that ends on the center line is extended over the road', async () => {
+    const map = await importMap({
+      grid,
+      ways: {AB: ROAD},
+      openData: ({C, M}) => ({crosswalks: [createCityCrosswalk(C, M)]}),
+    });
+
+    expect(map.getCrossings('1', '2')).toMatchObject([
+      {lengthM: expect.closeTo(20, 0)},
+    ]);
+  });
+
   test('a guessed axis that is oblique to another road is dropped', async () => {
     const map = await importMap({
       grid: `
@@ -140,7 +152,7 @@ describe('major roads', () => {
     });
 
     expect(map.getCrossings('1', '2')).toMatchObject([
-      {lengthM: expect.closeTo(20, 0)},
+      {lengthM: expect.closeTo(18, 0)},
     ]);
   });
 
@@ -314,6 +326,33 @@ describe('minor streets', () => {
       {kind: 'side_street', roadName: 'Teheran-ro 7-gil'},
     ]);
     expect(getHazards(map.getRoute('1', '2'))).toEqual([]);
+  });
+
+  test('the way around the end of a major road crosses its traffic', async () => {
+    const map = await importMap({
+      grid: `
+                      C
+            1         |
+        A=============B
+            2         |
+                      D`,
+      ways: {AB: {...ROAD, lanes: '2'}, CBD: STREET},
+    });
+
+    expect(map.getCrossings('1', 'D')).toContainEqual(
+      expect.objectContaining({kind: 'side_street'}),
+    );
+  });
+
+  test('a crossing way over a lane that is not mapped is still a crosswalk', async () => {
+    const map = await importMap({
+      grid: '1-----A-B-----2',
+      ways: {'1A': FOOTWAY, AB: CROSSING_WAY, B2: FOOTWAY},
+    });
+
+    expect(map.getCrossings('1', '2')).toMatchObject([
+      {kind: 'marked', roadName: null},
+    ]);
   });
 
   test('turning into the street is not a crossing', async () => {

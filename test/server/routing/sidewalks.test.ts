@@ -147,6 +147,20 @@ describe('mapped paths', () => {
     });
   });
 
+  test('a sidewalk drawn within the tagged lanes yields to the line outside them', async () => {
+    const map = await importMap({
+      grid: `
+        1                                     2
+      C--------------------E--------------------D
+      A====================M====================B`,
+      ways: {AMB: {...ROAD, lanes: '8'}, CED: SIDEWALK},
+    });
+
+    expect(
+      getDistanceToRouteM(map.getRoute('1', '2'), map.points.M),
+    ).toBeGreaterThan(12);
+  });
+
   const detourGrid = `
     1-A-----G-----B-2
       |           |
@@ -286,6 +300,40 @@ describe('snapping', () => {
       0,
     );
     expect(route.steps.at(-1)?.text).toContain('in the roadway');
+  });
+
+  test('a destination in the middle of a wide road has no route, but a start there begins on the sidewalk', async () => {
+    const map = await importMap({
+      grid: `
+          1
+
+        A=======M=======2====B`,
+      ways: {AMB: {...ROAD, lanes: '8'}},
+      nodes: {M: CROSSWALK},
+    });
+
+    expect(map.findRoute('1', '2')).toBeNull();
+    expect(
+      getDistanceToRouteM(map.getRoute('2', '1'), map.points['2']),
+    ).toBeCloseTo(14, 0);
+  });
+
+  test('a shop in a station building above the tracks is reached', async () => {
+    const map = await importMap({
+      grid: `
+        1-------------------B
+              E---------F
+      C=======|=========|=======D
+              |    2    |
+              H---------G`,
+      ways: {
+        '1B': FOOTWAY,
+        CD: {railway: 'rail'},
+        EFGHE: {building: 'train_station'},
+      },
+    });
+
+    expect(map.findRoute('1', '2')).not.toBeNull();
   });
 
   test('there is no route far from any path', async () => {

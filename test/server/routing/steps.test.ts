@@ -133,6 +133,18 @@ describe('hazards', () => {
     expect(getHazards(map.getRoute('1', '2'))).toEqual(['stairs']);
   });
 
+  test('a footway that shares only part of a flight does not hide it', async () => {
+    const map = await importMap({
+      grid: `
+        1-----A-M-B
+                |
+                2`,
+      ways: {'1AM2': FOOTWAY, AMB: STAIRS},
+    });
+
+    expect(getHazards(map.getRoute('1', '2'))).toEqual(['stairs']);
+  });
+
   test('an incline is a ramp', async () => {
     const map = await importMap({
       grid,

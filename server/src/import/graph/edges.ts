@@ -17,19 +17,27 @@ function isNodable(alias: string): string {
   return `${alias}.level = 'ground' AND ${alias}.crossing_id IS NULL AND ${alias}.kind NOT IN ('stairs', 'escalator')`;
 }
 
-/** Where another line runs along a whole flight of stairs, that stretch is the same flight, mapped twice. */
+/** Where another line runs along a whole flight of stairs, or shares a segment with it, that stretch is the same flight. */
 const FIND_COVERED_STAIRS = `
   CREATE TEMP TABLE walk_covered_stairs AS
-  SELECT id AS way_id, kind, geom FROM walk_path_way AS stairs
-  WHERE kind IN ('stairs', 'escalator') AND level = 'ground' AND ST_Length(geom) > 2 * ${STAIRS_WIDTH_M} AND ST_Covers((
-    SELECT ST_Buffer(ST_Collect(line.geom), ${STAIRS_WIDTH_M}, 'quad_segs=2')
-    FROM walk_line AS line WHERE ${isNodable('line')} AND ST_DWithin(line.geom, stairs.geom, ${STAIRS_WIDTH_M})), geom);`;
+  SELECT id AS way_id, kind, part.geom, ST_Buffer(part.geom, tolerance_m + 0.1) AS footprint
+  FROM walk_path_way AS stairs
+  CROSS JOIN LATERAL (
+    SELECT stairs.geom, ${STAIRS_WIDTH_M} UNION ALL SELECT geom, ${NODE_TOLERANCE_M} FROM ST_DumpSegments(stairs.geom)
+  ) AS part (geom, tolerance_m)
+  WHERE kind IN ('stairs', 'escalator') AND level = 'ground' AND ST_Length(part.geom) > 2 * tolerance_m AND ST_Covers((
+    SELECT ST_Buffer(ST_Collect(line.geom), tolerance_m, 'quad_segs=2')
+    FROM walk_line AS line WHERE ${isNodable('line')} AND ST_DWithin(line.geom, part.geom, tolerance_m)), part.geom);
+  ANALYZE walk_covered_stairs;`;
 
 const NODE_LINES = `
+  CREATE TEMP TABLE walk_region_tile AS SELECT ST_Subdivide(geom, 32) AS geom FROM walk_region;
+  ${indexGeometry('walk_region_tile')}
+
   CREATE TEMP TABLE walk_edge AS
   WITH cut_point AS (
     SELECT line.id AS line_id, ST_Intersection(line.geom, other.geom) AS geom
-    FROM walk_line AS line JOIN walk_line AS other ON ST_Crosses(line.geom, other.geom)
+    FROM walk_line AS line JOIN walk_line AS other ON line.geom && other.geom AND line.id <> other.id AND ST_Crosses(line.geom, other.geom)
     WHERE ${isNodable('line')} AND ${isNodable('other')}
     UNION ALL
     SELECT line.id, point
@@ -50,12 +58,13 @@ const NODE_LINES = `
   FROM walk_line AS line
   LEFT JOIN (SELECT line_id, ST_Collect(geom) AS points FROM cut_point GROUP BY line_id) AS cut ON line_id = line.id
   CROSS JOIN pg_temp.split_line(line.geom, cut.points) AS piece
-  WHERE ST_Intersects((SELECT geom FROM walk_region), piece);
+  WHERE EXISTS (SELECT FROM walk_region_tile AS tile WHERE ST_Intersects(tile.geom, piece));
+  ${indexGeometry('walk_edge')}
 
   UPDATE walk_edge AS edge SET kind = stairs.kind, way_id = stairs.way_id, is_street = false, geom = CASE
       WHEN cos(pg_temp.get_bearing(edge.geom) - pg_temp.get_bearing(stairs.geom)) < 0 THEN ST_Reverse(edge.geom)
       ELSE edge.geom END
-  FROM (SELECT *, ST_Buffer(geom, ${STAIRS_WIDTH_M + 0.1}) AS footprint FROM walk_covered_stairs) AS stairs
+  FROM walk_covered_stairs AS stairs
   WHERE ST_Covers(stairs.footprint, edge.geom) AND ${isNodable('edge')} AND ST_Length(edge.geom) > ${STAIRS_WIDTH_M + 0.2};
 
   CREATE TEMP TABLE walk_edge_end AS

@@ -8,18 +8,6 @@ const REDUNDANCY_RADIUS_M = 12;
 /** The left of a one-way road is a median when another road lies this near, with no building between. */
 const MAX_MEDIAN_WIDTH_M = 25;
 
-/** Where the surface roads stop without a minor street that continues them: a tunnel, a viaduct or the edge of the extract. */
-const FIND_ROAD_ENDS = `
-  CREATE TEMP TABLE walk_road_end AS
-  SELECT point AS geom
-  FROM walk_surface_road AS road, pg_temp.dump_points(ST_Boundary(road.geom)) AS point
-  WHERE NOT EXISTS (
-      SELECT FROM walk_surface_road AS other WHERE other.id <> road.id AND ST_DWithin(other.geom, point, 0.001))
-    AND (
-      EXISTS (SELECT FROM walk_road AS other WHERE other.id <> road.id AND ST_DWithin(other.geom, point, 0.001))
-      OR NOT EXISTS (SELECT FROM walk_path_way AS way WHERE way.is_street AND ST_DWithin(way.geom, point, 0.001)));
-  CREATE INDEX ON walk_road_end USING gist (geom);`;
-
 const CUT_OUTLINE = `
   CREATE TEMP TABLE walk_outline_piece AS
   SELECT piece.geom, midpoint, road.*, ST_ClosestPoint(road.center_line, midpoint) AS road_point,
@@ -37,7 +25,7 @@ const CUT_OUTLINE = `
 const REMOVE_IMPLAUSIBLE_PIECES = `
   DELETE FROM walk_outline_piece AS piece
   WHERE NOT CASE WHEN is_on_right THEN allows_right_sidewalk ELSE allows_left_sidewalk END
-    OR EXISTS (SELECT FROM walk_road_end WHERE ST_DWithin(walk_road_end.geom, road_point, 0.01))
+    OR EXISTS (SELECT FROM walk_road_end WHERE is_open AND ST_DWithin(walk_road_end.geom, road_point, 0.01))
     OR EXISTS (SELECT FROM walk_obstacle AS obstacle WHERE ST_Intersects(obstacle.geom, piece.geom)
       AND piece.structure = 'ground')
     OR (is_one_way AND NOT is_link AND NOT is_on_right AND EXISTS (
@@ -75,7 +63,6 @@ const INSERT_LINES = `
 
 /** Adds the outline of the roadway to `walk_line`, wherever a sidewalk can plausibly be. */
 export const BUILD_INFERRED_SIDEWALKS = [
-  FIND_ROAD_ENDS,
   CUT_OUTLINE,
   REMOVE_IMPLAUSIBLE_PIECES,
   INSERT_LINES,

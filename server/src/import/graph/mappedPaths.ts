@@ -59,15 +59,15 @@ const CUT_AT_OBSTACLES = cutLines(`
 /** A line meets a road where both are on the ground, or where they share a node, whatever their tags say. */
 const FIND_ROAD_CONTACTS = `
   CREATE TEMP TABLE walk_road_contact AS
-  SELECT line.id AS line_id, line.kind, line.is_street, ST_Buffer(road.geom, CASE
-      WHEN line.is_street THEN ${STREET_CUT_RADIUS_M}
+  SELECT line.id AS line_id, line.level, ST_Buffer(road.geom, CASE
+      WHEN line.is_street AND line.level = 'ground' THEN ${STREET_CUT_RADIUS_M}
       ELSE coalesce((
         SELECT offset_m - 1 FROM walk_road_segment AS segment
         WHERE segment.road_id = road.id AND ST_DWithin(segment.geom, line.geom, 0.01) LIMIT 1), ${STREET_CUT_RADIUS_M})
     END, 'quad_segs=2') AS geom
   FROM walk_road AS road
   JOIN walk_line AS line ON ST_DWithin(line.geom, road.geom, 0.001)
-  WHERE (line.level = 'ground' AND road.structure = 'ground' AND line.kind NOT IN ('stairs', 'escalator'))
+  WHERE (line.level = 'ground' AND road.structure = 'ground')
     OR (line.kind = 'crossing' AND road.structure = 'bridge' AND line.level = 'separated')
     OR ST_DWithin(ST_Points(line.geom), ST_Points(road.geom), 0.001);
 
@@ -78,11 +78,20 @@ const FIND_ROAD_CONTACTS = `
   JOIN (SELECT line_id, ST_Union(geom) AS geom FROM walk_road_contact GROUP BY line_id) AS contact ON line_id = line.id
   WHERE NOT line.is_street AND line.kind NOT IN ('stairs', 'escalator');
 
-  DELETE FROM walk_line WHERE kind = 'crossing' AND id IN (SELECT line_id FROM walk_road_contact);`;
+  DELETE FROM walk_line WHERE kind = 'crossing' AND id IN (SELECT line_id FROM walk_road_contact);
+
+  WITH other_part AS (
+    DELETE FROM walk_line AS line
+    WHERE kind = 'crossing' AND level = 'ground' AND NOT EXISTS (
+      SELECT FROM walk_path_way AS way JOIN walk_path_way AS street ON ST_Intersects(street.geom, way.geom)
+      WHERE way.id = line.way_id AND street.is_street AND street.level = 'ground')
+    RETURNING geom
+  )
+  INSERT INTO walk_road_traversal SELECT true, geom FROM other_part;`;
 
 /**
  * Creates `walk_line` from the mapped paths and minor streets, so that none of them meets a major road.
- * The parts of pedestrian ways that did are in `walk_road_traversal`, as candidates for crossings.
+ * The parts of pedestrian ways that did, and the crossing ways over no minor street, are in `walk_road_traversal`.
  */
 export const BUILD_MAPPED_PATHS = [
   CREATE_LINES,

@@ -1,20 +1,11 @@
+import {MIN_CURB_DISTANCE_M, RANKS} from './crossingAxes';
 import {CONFLATION_RADIUS_M, MERGE_RECORD_FLAGS} from './crosswalkRecords';
 import {indexGeometry} from './sqlFunctions';
 
-/** Of the axes of one crosswalk, the lowest rank is kept. */
-const RANKS = {osmCrossingWay: 1, cityAxis: 2, osmFootway: 3, guessed: 4};
-
-/** An axis that ends nearer than this to a center line ends in the lanes. */
-const MIN_CURB_DISTANCE_M = 1.5;
-/** A sharper bend in a mapped crossing is a traffic island between two crosswalks. */
-const ISLAND_BEND_DEG = 35;
-/** A crossing way that runs farther than this beyond the roadway includes part of the sidewalk. */
-const MAX_OVERSHOOT_M = 5;
 /** Two OSM crossing ways are distinct crosswalks unless they nearly coincide. */
 const OSM_DUPLICATE_RADIUS_M = 3;
 /** A crossing node this near a surveyed crosswalk of its road marks the stop line, not a second crosswalk. */
 const MISPLACED_NODE_RADIUS_M = 28;
-const MAX_GUESSED_LENGTH_M = 60;
 /** A guessed axis must be this near perpendicular to every road that it crosses. */
 const MAX_GUESSED_SKEW_DEG = 25;
 /** A guessed axis may exceed the width of its roads by this much, for a median. */
@@ -22,59 +13,6 @@ const MAX_GUESSED_MEDIAN_M = 10;
 const MAX_UNMARKED_LANE_COUNT = 2;
 /** Two lanes and their sidewalk offsets. Rejects a road whose survey shows it wider than its tags. */
 const MAX_UNMARKED_LENGTH_M = 14;
-
-const ADD_MAPPED_AXES = `
-  CREATE TEMP TABLE walk_axis (id serial, rank integer, geom geometry);
-
-  INSERT INTO walk_axis (rank, geom)
-  SELECT CASE WHEN is_crossing_way THEN ${RANKS.osmCrossingWay} ELSE ${RANKS.osmFootway} END,
-    pg_temp.split_line(line, (
-      SELECT ST_Collect(vertex.geom) FROM ST_DumpPoints(line) AS vertex
-      WHERE NOT EXISTS (
-          SELECT FROM walk_road_segment AS road WHERE ST_DWithin(road.geom, vertex.geom, ${MIN_CURB_DISTANCE_M}))
-        AND (
-          cos(ST_Angle(ST_PointN(line, greatest(vertex.path[1] - 1, 1)), vertex.geom, ST_PointN(line, vertex.path[1] + 1)))
-            > -cosd(${ISLAND_BEND_DEG})
-          OR EXISTS (SELECT FROM walk_line WHERE NOT is_street AND ST_DWithin(walk_line.geom, vertex.geom, 0.001)))))
-  FROM (SELECT is_crossing_way, ST_LineMerge(ST_Collect(geom)) AS lines FROM walk_road_traversal GROUP BY 1) AS merged,
-    pg_temp.dump_lines(lines) AS line;
-
-  WITH overshooting AS (
-    DELETE FROM walk_axis AS axis
-    WHERE EXISTS (
-      SELECT FROM pg_temp.dump_points(pg_temp.get_ends(axis.geom)) AS point
-      WHERE NOT EXISTS (SELECT FROM walk_roadway_tile AS tile WHERE ST_DWithin(tile.geom, point, ${MAX_OVERSHOOT_M})))
-    RETURNING rank, geom
-  )
-  INSERT INTO walk_axis (rank, geom)
-  SELECT rank, pg_temp.split_line(axis.geom, (
-    SELECT ST_Intersection(axis.geom, ST_Boundary(ST_Buffer(ST_Union(tile.geom), ${MAX_OVERSHOOT_M - 1})))
-    FROM walk_roadway_tile AS tile WHERE ST_DWithin(tile.geom, axis.geom, ${MAX_OVERSHOOT_M})))
-  FROM overshooting AS axis;
-
-  WITH beside_road AS (
-    DELETE FROM walk_axis AS axis
-    WHERE NOT EXISTS (SELECT FROM walk_road AS road WHERE ST_DWithin(road.geom, axis.geom, 0.001))
-    RETURNING geom
-  )
-  INSERT INTO walk_line (kind, geom) SELECT 'footway', geom FROM beside_road;
-
-  INSERT INTO walk_axis (rank, geom)
-  SELECT ${RANKS.cityAxis}, geom FROM walk_crosswalk WHERE source = 'city' AND ST_Dimension(geom) = 1 ORDER BY id;`;
-
-/** A crosswalk known only as a point runs perpendicular to its road, from outline to outline. */
-const ADD_GUESSED_AXES = `
-  INSERT INTO walk_axis (rank, geom)
-  SELECT ${RANKS.guessed}, axis
-  FROM walk_crosswalk_record AS record
-  CROSS JOIN ST_MakeLine(
-    pg_temp.offset_point(record.geom, road_bearing - pi() / 2, ${MAX_GUESSED_LENGTH_M}),
-    pg_temp.offset_point(record.geom, road_bearing + pi() / 2, ${MAX_GUESSED_LENGTH_M})) AS ray
-  CROSS JOIN pg_temp.dump_lines((
-    SELECT ST_Intersection(ray, ST_Union(tile.geom)) FROM walk_roadway_tile AS tile WHERE ST_Intersects(tile.geom, ray)
-  )) AS axis
-  WHERE is_major AND ST_DWithin(axis, record.geom, 0.01) AND ST_Length(axis) < ${MAX_GUESSED_LENGTH_M}
-  ORDER BY record.is_marked DESC, record.geom;`;
 
 /** `walk_axis_point` has a row for each center line that an axis crosses. */
 const INTERSECT_CENTER_LINES = `
@@ -147,12 +85,16 @@ const INSERT_CROSSINGS = `
   ORDER BY axis.id, name IS NULL, point.lane_count DESC;
 
   DELETE FROM walk_crossing WHERE kind = 'unmarked' AND lane_count > ${MAX_UNMARKED_LANE_COUNT};
+  INSERT INTO walk_crossing (id, kind, length_m, has_signal, has_audible_signal, has_tactile_paving, geom)
+  SELECT axis.id, CASE WHEN bool_or(is_marked) THEN 'marked' ELSE 'unmarked' END, ST_Length(axis.geom), ${MERGE_RECORD_FLAGS}, axis.geom
+  FROM walk_axis AS axis
+  LEFT JOIN walk_crosswalk AS crosswalk ON ST_DWithin(crosswalk.geom, pg_temp.get_midpoint(axis.geom), 0.01)
+  WHERE is_over_unmapped_road
+  GROUP BY axis.id, axis.geom;
   INSERT INTO walk_line (kind, crossing_id, geom) SELECT 'crossing', id, geom FROM walk_crossing ORDER BY id;`;
 
-/** Conflates every source into `walk_crossing`, one row and one line of `walk_line` per crossing of a major road. */
+/** Conflates `walk_axis` into `walk_crossing`, one row and one line of `walk_line` per crossing of a major road. */
 export const BUILD_ROAD_CROSSINGS = [
-  ADD_MAPPED_AXES,
-  ADD_GUESSED_AXES,
   INTERSECT_CENTER_LINES,
   REMOVE_IMPLAUSIBLE_AXES,
   REMOVE_DUPLICATE_AXES,

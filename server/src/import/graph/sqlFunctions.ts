@@ -10,7 +10,7 @@ export const CREATE_FUNCTIONS = `
   RETURN ST_Azimuth(ST_StartPoint(line), ST_EndPoint(line));
 
   CREATE FUNCTION pg_temp.get_midpoint(line geometry) RETURNS geometry LANGUAGE sql IMMUTABLE
-  RETURN ST_LineInterpolatePoint(line, 0.5);
+  RETURN CASE WHEN ST_Dimension(line) = 1 THEN ST_LineInterpolatePoint(line, 0.5) ELSE line END;
 
   CREATE FUNCTION pg_temp.get_ends(line geometry) RETURNS geometry LANGUAGE sql IMMUTABLE
   RETURN ST_Collect(ST_StartPoint(line), ST_EndPoint(line));

@@ -11,6 +11,8 @@ const KINK_TOLERANCE_M = 2.5;
 export const MIN_STEP_SPACING_M = 6;
 /** Two slight turns to one side within this distance are one rounded corner. */
 const MAX_ROUNDED_CORNER_M = 16;
+/** Two slight turns to opposite sides within this distance only shift the path sideways. */
+const MAX_SIDESTEP_M = 11;
 /** A direction is measured over at most this distance. */
 const DIRECTION_LENGTH_M = 18;
 const MIN_SLIGHT_TURN_DEG = 30;
@@ -109,18 +111,27 @@ export function findTurns(
 ): number[] {
   const cornersM = findCorners(polyline, features, stepOffsetsM);
   const offsetsM = sortOffsets([...stepOffsetsM, ...cornersM]);
+  const farCurbsM = features
+    .filter(feature => feature.crossing)
+    .map(crossing => crossing.endM);
   const turns: {offsetM: number; maneuver: Maneuver}[] = [];
   for (const offsetM of cornersM) {
     const index = offsetsM.indexOf(offsetM);
     const maneuver = getManeuver(getTurnAngleDeg(polyline, offsetsM, index));
     const previous = turns.at(-1);
-    if (
+    const isSlightPair =
       maneuver.startsWith('slight') &&
-      previous?.maneuver === maneuver &&
+      previous?.maneuver.startsWith('slight') &&
       previous.offsetM === offsetsM[index - 1] &&
+      !farCurbsM.includes(previous.offsetM);
+    if (
+      isSlightPair &&
+      previous.maneuver === maneuver &&
       offsetM - previous.offsetM <= MAX_ROUNDED_CORNER_M
     ) {
       previous.offsetM = (previous.offsetM + offsetM) / 2;
+    } else if (isSlightPair && offsetM - previous.offsetM <= MAX_SIDESTEP_M) {
+      turns.pop();
     } else if (maneuver !== 'straight') {
       turns.push({offsetM, maneuver});
     }
