@@ -18,8 +18,9 @@ import {
 import {type GuidanceState, isRunning} from './engine/GuidanceState';
 import type {Transition} from './engine/Transition';
 import {getGuidanceView, isSameView} from './getGuidanceView';
-import {getLegAt} from './route/guidedRoute';
 import {loadStoredPlan, removeStoredPlan, saveStoredPlan} from './storedPlan';
+
+const STORE_INTERVAL_M = 20;
 
 interface Dependencies extends SessionDependencies {
   services: SessionDependencies['services'] &
@@ -103,7 +104,7 @@ export function createGuidanceController(
     }
   }
 
-  /** Writes once per leg. Nothing of a finished walk is kept. */
+  /** Writes every 20 m. Nothing of a finished walk is kept. */
   function storeProgress(
     state: GuidanceState,
     previousState: GuidanceState,
@@ -114,8 +115,9 @@ export function createGuidanceController(
     } else if (
       previousState.routeState === 'planned' ||
       (match !== null && previousState.match === null) ||
-      getLegAt(route, offsetM) !==
-        getLegAt(previousState.route, previousState.offsetM)
+      route !== previousState.route ||
+      Math.floor(offsetM / STORE_INTERVAL_M) !==
+        Math.floor(previousState.offsetM / STORE_INTERVAL_M)
     ) {
       const hasCustomStart = plan.hasCustomStart && match === null;
       saveStoredPlan(keyValueStore, {plan: {...plan, hasCustomStart}, offsetM});

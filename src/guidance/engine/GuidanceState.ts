@@ -10,7 +10,9 @@ import type {HazardMarkM, RouteIntroduction} from './GuidanceMessage';
 import {INITIAL_MOTION, type Motion} from './motion';
 import type {TrackPoint} from './walkedTrack';
 
-export interface CalledHazard {
+const MIN_BACKWARD_FIX_COUNT = 5;
+
+interface CalledHazard {
   markM: HazardMarkM;
   /** The odometer reading at which the walker should reach the hazard. */
   expectedOdometerM: number;
@@ -29,6 +31,8 @@ interface RouteProgress {
   /** From the last usable fix to the nearest point of the polyline. */
   routeDistanceM: number;
   track: TrackPoint[];
+  /** Consecutive walking fixes that go against the route. */
+  backwardFixCount: number;
 
   /** By step index. */
   calledHazards: Partial<Record<number, CalledHazard>>;
@@ -39,6 +43,8 @@ interface RouteProgress {
   announcedTargetIndex: number;
   /** Where the walker last heard a direction. */
   announcedOffsetM: number;
+  /** The same, if the walker was going against the route at the time. */
+  wrongWayOffsetM: number | null;
   /** Set once the path has ended; holds what the walker last heard about the destination. */
   nearDestination: {distanceM: number; isBehind: boolean} | null;
   hasDescribedDestination: boolean;
@@ -85,12 +91,14 @@ export function createRouteProgress(plan: GuidancePlan): RouteProgress {
     leadingOffsetM: 0,
     routeDistanceM: 0,
     track: [],
+    backwardFixCount: 0,
     calledHazards: {},
     calledSideStreetIndexes: [],
     calledTurnIndex: -1,
     passedCrossingIndex: -1,
     announcedTargetIndex: -1,
     announcedOffsetM: 0,
+    wrongWayOffsetM: null,
     nearDestination: null,
     hasDescribedDestination: false,
     offRouteFixCount: 0,
@@ -124,6 +132,11 @@ export function createGuidanceState(
     alignmentEndM: null,
     lastVibrationMs: -Infinity,
   };
+}
+
+/** GPS error also moves the match backward, but it does not turn the course around. */
+export function isWalkingBack({backwardFixCount}: GuidanceState): boolean {
+  return backwardFixCount >= MIN_BACKWARD_FIX_COUNT;
 }
 
 export function isRunning({routeState}: GuidanceState): boolean {

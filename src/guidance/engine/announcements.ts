@@ -1,6 +1,6 @@
 import {getNextTarget} from '../route/guidedRoute';
 import type {GuidanceMessage} from './GuidanceMessage';
-import {type GuidanceState, isDirecting} from './GuidanceState';
+import {type GuidanceState, isDirecting, isWalkingBack} from './GuidanceState';
 import {
   type Transition,
   applyChanges,
@@ -8,14 +8,13 @@ import {
   hasMessage,
 } from './Transition';
 import {getCurrentCrosswalk} from './curb';
-import {HAZARD_MARKS_M} from './hazards';
+import {HAZARD_MARKS_M, MARK_TOLERANCE_M} from './hazards';
 import {getTurnPointer} from './instruction';
 import {CORNER_RADIUS_M, isTurnAhead} from './turns';
 
 /** Walked during one message. With a call due sooner, the message would be cut off. */
 const MESSAGE_LENGTH_M = 5;
-/** More than the backward movement that GPS error usually causes. */
-const WRONG_WAY_M = 15;
+const WRONG_WAY_INTERVAL_M = 15;
 
 /** Messages that tell the walker where to go. */
 export const DIRECTION_MESSAGES: GuidanceMessage['type'][] = [
@@ -75,6 +74,7 @@ export function announceProgress(transition: Transition): Transition {
   }
   const recorded = applyChanges(transition, {
     announcedOffsetM: state.offsetM,
+    wrongWayOffsetM: isWalkingBack(state) ? state.offsetM : null,
     announcedTargetIndex: getAnnouncedTargetIndex(transition),
   });
   return message === null ? recorded : addMessage(recorded, message);
@@ -100,8 +100,11 @@ function getDueMessage(state: GuidanceState): GuidanceMessage | null {
   if (getCurrentCrosswalk(state) !== null || state.motion.stop !== null) {
     return null;
   }
-  if (announcedOffsetM - offsetM >= WRONG_WAY_M) {
-    return {type: 'wrong_way'};
+  if (isWalkingBack(state)) {
+    const isDue =
+      state.wrongWayOffsetM === null ||
+      state.wrongWayOffsetM - offsetM >= WRONG_WAY_INTERVAL_M;
+    return isDue && state.nearDestination === null ? {type: 'wrong_way'} : null;
   }
   const isOnTheWay =
     instruction.kind === 'walk' ||
@@ -115,7 +118,8 @@ function getDueMessage(state: GuidanceState): GuidanceMessage | null {
   ) {
     return {type: 'next_instruction'};
   }
-  return offsetM - announcedOffsetM >= conditions.settings.announceEveryM
+  return offsetM - announcedOffsetM >=
+    conditions.settings.announceEveryM - MARK_TOLERANCE_M
     ? {type: 'progress'}
     : null;
 }

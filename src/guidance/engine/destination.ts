@@ -27,7 +27,7 @@ const ARRIVAL_TOLERANCE_M = 0.01;
 const FINAL_STRETCH_M = 40;
 /** Directing resumes when the walker is this far back from the end of the path. */
 const RETREAT_M = 20;
-/** A walker who stands this long on the final stretch may be at the door with a lagging fix. */
+
 const STANDING_TIMEOUT_MS = 10_000;
 
 export function getDestinationPointer(
@@ -56,6 +56,7 @@ export function detectArrival(transition: Transition): Transition {
   }
   const distanceM = getDistanceM(fix, getDestination(state));
   const isOnEarlierLeg =
+    !hasStoodStill(state) &&
     route.pathEnd.offsetM - state.offsetM > FINAL_STRETCH_M &&
     state.routeDistanceM < distanceM &&
     getMatchDistanceM(match) < ARRIVAL_RADIUS_M * 2;
@@ -90,7 +91,19 @@ export function describeDestination(transition: Transition): Transition {
       createSpeech({type: 'near_destination'}),
     );
   }
-  return isStandingOnFinalStretch(state) && !state.hasDescribedDestination
+  return transition;
+}
+
+/** A walker who stands near the destination may be at its door with a fix that is off, so they hear where it is, once. */
+export function describeDestinationWhenStanding(
+  transition: Transition,
+): Transition {
+  const {state} = transition;
+  return isTracking(state) &&
+    !state.hasDescribedDestination &&
+    state.nearDestination === null &&
+    hasStoodStill(state) &&
+    isInReach(state)
     ? applyChanges(
         transition,
         {hasDescribedDestination: true},
@@ -121,16 +134,23 @@ function updateDescription(
     : transition;
 }
 
-/** False before a crosswalk: the walker is waiting, and a straight line to the destination would cross the road. */
-function isStandingOnFinalStretch(state: GuidanceState): boolean {
-  const {route, offsetM, motion, conditions} = state;
+function hasStoodStill({motion, conditions}: GuidanceState): boolean {
   return (
     motion.stop !== null &&
     motion.odometerM > 0 &&
-    conditions.nowMs - motion.stop.timestampMs >= STANDING_TIMEOUT_MS &&
-    route.pathEnd.offsetM - offsetM <= FINAL_STRETCH_M &&
+    conditions.nowMs - motion.stop.timestampMs >= STANDING_TIMEOUT_MS
+  );
+}
+
+/** False before a crosswalk: the walker is waiting, and a straight line to the destination would cross the road. */
+function isInReach(state: GuidanceState): boolean {
+  const {route, offsetM, leadingOffsetM} = state;
+  return (
+    route.pathEnd.offsetM - offsetM <= FINAL_STRETCH_M * 2 &&
+    getDestinationPointer(state).distanceM <= FINAL_STRETCH_M &&
     !route.hazards.some(
-      step => step.hazard === 'crosswalk' && getHazardEndM(step) > offsetM,
+      step =>
+        step.hazard === 'crosswalk' && getHazardEndM(step) > leadingOffsetM,
     )
   );
 }

@@ -14,7 +14,7 @@ import {
 export const HAZARD_MARKS_M: HazardMarkM[] = [10, 30];
 const SIDE_STREET_MARK_M = 10;
 /** Half the distance walked between two fixes, so that a call is early as often as late. */
-const MARK_TOLERANCE_M = 0.6;
+export const MARK_TOLERANCE_M = 0.6;
 /** Stairs, an elevator or a ramp count as passed this far after their start; their leg can be much longer. */
 const PASSED_DISTANCE_M = 10;
 

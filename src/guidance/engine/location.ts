@@ -2,7 +2,7 @@ import {FIX_TIMEOUT_MS, isFixUsable} from '@/position/fixQuality';
 import type {LocationFix} from '@/services/sensors';
 
 import {advanceLeadingOffset} from '../route/leadingOffset';
-import {getDistanceToLineM} from '../route/routeLine';
+import {getDistanceToLineM, isAgainstRoute} from '../route/routeLine';
 import {
   type RouteMatch,
   advanceMatch,
@@ -13,6 +13,7 @@ import {type GuidanceState, isRunning} from './GuidanceState';
 import {type Transition, applyChanges, createSpeech} from './Transition';
 import {isWaitingAtCurb} from './curb';
 import {advanceMotion} from './motion';
+import {limitToNextTurn} from './turns';
 import {extendTrack} from './walkedTrack';
 
 const MAX_RECKONING_MS = 3000;
@@ -47,19 +48,21 @@ export function locateOnRoute(transition: Transition): Transition {
     return applyChanges(transition, {routeDistanceM});
   }
   const match = getMatch(state, fix);
+  const courseDeg =
+    motion.stop === null ? (fix.courseDeg ?? conditions.headingDeg) : null;
   const track = extendTrack(state.track, {
     lat: fix.lat,
     lon: fix.lon,
     routeDistanceM,
-    courseDeg:
-      motion.stop === null ? (fix.courseDeg ?? conditions.headingDeg) : null,
+    courseDeg,
   });
   return applyChanges(transition, {
     match,
-    offsetM: match.best.offsetM,
+    offsetM: limitToNextTurn(state, match.best.offsetM),
     leadingOffsetM: getLeadingOffsetM(state, match, fix),
     routeDistanceM,
     track,
+    backwardFixCount: countBackwardFixes(state, match, courseDeg),
     // A walker who reaches a custom start has not heard the road's name yet.
     dueBriefing: state.dueBriefing ?? (state.match === null ? 'started' : null),
   });
@@ -81,7 +84,8 @@ export function checkFixTimeout(transition: Transition): Transition {
 
 function getMatch(state: GuidanceState, fix: LocationFix): RouteMatch {
   const {line} = state.route;
-  if (state.match === null) {
+  // After a real deviation, the old residual says nothing about GPS error.
+  if (state.match === null || state.isRejoining) {
     return startMatch(line, fix, state.offsetM);
   }
   return isWaitingAtCurb(state, fix)
@@ -106,6 +110,21 @@ function getLeadingOffsetM(
     {previousM: state.leadingOffsetM, matchedOffsetM, elapsedS},
     fix,
   );
+}
+
+function countBackwardFixes(
+  state: GuidanceState,
+  {best}: RouteMatch,
+  courseDeg: number | null,
+): number {
+  if (state.motion.stop !== null) {
+    return state.backwardFixCount;
+  }
+  const isBackward =
+    courseDeg === null
+      ? best.offsetM < state.offsetM
+      : isAgainstRoute(state.route.line, best.offsetM, courseDeg);
+  return isBackward ? state.backwardFixCount + 1 : 0;
 }
 
 function loseLocation(transition: Transition): Transition {

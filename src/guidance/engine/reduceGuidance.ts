@@ -20,7 +20,11 @@ import {
   retrySpeech,
 } from './controls';
 import {leaveCrosswalk} from './curb';
-import {describeDestination, detectArrival} from './destination';
+import {
+  describeDestination,
+  describeDestinationWhenStanding,
+  detectArrival,
+} from './destination';
 import {callHazards, callSideStreets} from './hazards';
 import {updateInstruction} from './instruction';
 import {acceptFix, checkFixTimeout, getFixDeadlineMs} from './location';
@@ -51,6 +55,7 @@ const RULES: Rule[] = [
   callTurn,
   callSideStreets,
   describeDestination,
+  describeDestinationWhenStanding,
   updateInstruction,
   trackHeadingRecovery,
   announceBriefing,

@@ -1,7 +1,7 @@
 import type {Maneuver, Step} from '@gilnoon/domain';
 
 import {getNextTarget} from '../route/guidedRoute';
-import {type GuidanceState, isDirecting} from './GuidanceState';
+import {type GuidanceState, isDirecting, isWalkingBack} from './GuidanceState';
 import {
   type Transition,
   applyChanges,
@@ -15,7 +15,10 @@ export const CORNER_RADIUS_M = 3;
 /** A turn is still called when the match has jumped past the corner by up to this distance. */
 const LATE_TURN_M = 10;
 /** A walker who has gone back this far before a called turn hears it again. */
-const RETREAT_M = 15;
+const RETREAT_M = 6;
+
+/** A larger jump means that the walker is somewhere else on the route. */
+const MAX_CORRECTION_M = 30;
 
 /** The hours at which a turn still lies to its own side of the walker. */
 const TURN_HOURS: Partial<Record<Maneuver, number[]>> = {
@@ -48,13 +51,31 @@ export function getCurrentTurn({route, offsetM}: GuidanceState): Step | null {
   );
 }
 
+/** A correction of the match stops at the next corner for one fix, so that no turn goes uncalled. */
+export function limitToNextTurn(state: GuidanceState, offsetM: number): number {
+  const turn = state.route.turns.find(
+    step => step.index > state.calledTurnIndex && step.offsetM > state.offsetM,
+  );
+  const isCorrection = offsetM - state.offsetM <= MAX_CORRECTION_M;
+  return turn &&
+    isCorrection &&
+    isDirecting(state) &&
+    getCurrentCrosswalk(state) === null
+    ? Math.min(offsetM, turn.offsetM)
+    : offsetM;
+}
+
 export function callTurn(transition: Transition): Transition {
   const {state} = transition;
   if (!isDirecting(state) || getCurrentCrosswalk(state) !== null) {
     return transition;
   }
   const calledTurn: Step | undefined = state.route.steps[state.calledTurnIndex];
-  if (calledTurn && calledTurn.offsetM - state.offsetM > RETREAT_M) {
+  if (
+    calledTurn &&
+    isWalkingBack(state) &&
+    calledTurn.offsetM - state.offsetM > RETREAT_M
+  ) {
     const passedTurns = state.route.turns.filter(
       ({offsetM}) => offsetM <= state.offsetM,
     );

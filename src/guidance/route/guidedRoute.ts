@@ -78,14 +78,17 @@ export function getNextTarget(route: GuidedRoute, offsetM: number): Step {
   return route.targets.find(step => step.offsetM > offsetM) ?? route.pathEnd;
 }
 
-/** Returns the way that the route runs from `offsetM`, never looking around the next corner. */
+/** Returns the way that the route runs from `offsetM`, never looking around the next corner or past a far curb. */
 export function getRouteBearingDeg(
   route: GuidedRoute,
   offsetM: number,
 ): number {
   const fromM = Math.max(offsetM, getDirectedStartM(route));
+  const leg = getLegAt(route, fromM);
+  const farCurbM = isCrossing(leg) ? getHazardEndM(leg) : 0;
   const toM = Math.min(
     fromM + BEARING_LENGTH_M,
+    farCurbM - fromM >= 1 ? farCurbM : Infinity,
     getNextTarget(route, fromM).offsetM,
   );
   // At the end of the path there is nothing ahead, so the chord extends backward.

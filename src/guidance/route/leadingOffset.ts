@@ -1,13 +1,10 @@
 import type {LocationFix} from '@/services/sensors';
-import {getAngleDifferenceDeg} from '@gilnoon/domain';
 
-import {type RouteLine, getChordBearingDeg} from './routeLine';
+import {type RouteLine, isAgainstRoute} from './routeLine';
 
 /** Below 1, so that noise in the speed does not add up and the estimate returns to the match. */
 const SPEED_RATIO = 0.8;
 const MAX_LEAD_M = 20;
-/** Allows for a corner that the match has not reached yet. */
-const MAX_COURSE_DEVIATION_DEG = 120;
 
 /**
  * Returns how far along the route the walker may be. When GPS error drifts
@@ -23,15 +20,8 @@ export function advanceLeadingOffset(
   }: {previousM: number; matchedOffsetM: number; elapsedS: number},
   {speedMps, courseDeg}: LocationFix,
 ): number {
-  const routeDeg = getChordBearingDeg(
-    line,
-    matchedOffsetM - 1,
-    matchedOffsetM + 1,
-  );
   const isWalkingBack =
-    courseDeg !== null &&
-    Math.abs(getAngleDifferenceDeg(routeDeg, courseDeg)) >
-      MAX_COURSE_DEVIATION_DEG;
+    courseDeg !== null && isAgainstRoute(line, matchedOffsetM, courseDeg);
   const advanceM =
     (speedMps ?? 0) * elapsedS * (isWalkingBack ? -1 : SPEED_RATIO);
   return Math.max(

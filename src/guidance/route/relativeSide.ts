@@ -16,7 +16,7 @@ export function getManeuverSide(maneuver: Maneuver): RelativeSide {
   return MANEUVER_SIDES[maneuver];
 }
 
-/** Returns the quadrant of `bearingDeg` for a walker who faces `facingDeg`. */
+/** Returns the side of `bearingDeg` for a walker who faces `facingDeg`. */
 export function getRelativeSide(
   bearingDeg: number,
   facingDeg: number,
@@ -25,7 +25,7 @@ export function getRelativeSide(
   if (Math.abs(angleDeg) <= 45) {
     return 'ahead';
   }
-  if (Math.abs(angleDeg) >= 135) {
+  if (Math.abs(angleDeg) >= 120) {
     return 'behind';
   }
   return angleDeg < 0 ? 'left' : 'right';

@@ -1,6 +1,7 @@
 import {
   type Coordinates,
   EARTH_RADIUS_M,
+  getAngleDifferenceDeg,
   getDistanceM,
   normalizeDegrees,
   toDegrees,
@@ -8,6 +9,9 @@ import {
 } from '@gilnoon/domain';
 
 const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+
+/** More than a right angle, to allow for a corner that the match has not reached yet. */
+const AGAINST_ROUTE_DEG = 120;
 
 /** Meters east and north of the route's first vertex. */
 export interface PlanePoint {
@@ -60,8 +64,8 @@ function getMetersPerLonDegree({lat}: Coordinates): number {
   return METERS_PER_DEGREE * Math.cos(toRadians(lat));
 }
 
-/** Clamps `offsetM` to the line. */
-export function getPointAt({vertices}: RouteLine, offsetM: number): PlanePoint {
+/** Returns the index of the vertex that ends the segment at `offsetM`. */
+function findSegmentEnd({vertices}: RouteLine, offsetM: number): number {
   let low = 0;
   let high = vertices.length - 1;
   while (high - low > 1) {
@@ -72,8 +76,14 @@ export function getPointAt({vertices}: RouteLine, offsetM: number): PlanePoint {
       high = middle;
     }
   }
-  const from = vertices[low];
-  const to = vertices[high];
+  return high;
+}
+
+/** Clamps `offsetM` to the line. */
+export function getPointAt(line: RouteLine, offsetM: number): PlanePoint {
+  const index = findSegmentEnd(line, offsetM);
+  const from = line.vertices[index - 1];
+  const to = line.vertices[index];
   const ratio = getClampedRatio(
     offsetM - from.offsetM,
     to.offsetM - from.offsetM,
@@ -106,6 +116,17 @@ export function getChordBearingDeg(
   return normalizeDegrees(toDegrees(Math.atan2(to.x - from.x, to.y - from.y)));
 }
 
+export function isAgainstRoute(
+  line: RouteLine,
+  offsetM: number,
+  courseDeg: number,
+): boolean {
+  const routeDeg = getChordBearingDeg(line, offsetM - 1, offsetM + 1);
+  return (
+    Math.abs(getAngleDifferenceDeg(routeDeg, courseDeg)) > AGAINST_ROUTE_DEG
+  );
+}
+
 export function getDistanceToLineM(
   line: RouteLine,
   position: Coordinates,
@@ -115,7 +136,7 @@ export function getDistanceToLineM(
 
 /** Returns the nearest point of the line. */
 export function projectOntoLine(
-  {vertices}: RouteLine,
+  line: RouteLine,
   {x, y}: PlanePoint,
   {
     expectedOffsetM = 0,
@@ -125,15 +146,14 @@ export function projectOntoLine(
 ): Projection {
   let nearest = {offsetM: 0, distanceM: Infinity};
   let lowestCostM = Infinity;
-  for (let index = 1; index < vertices.length; index++) {
-    const from = vertices[index - 1];
-    const to = vertices[index];
-    if (
-      to.offsetM < expectedOffsetM - rangeM ||
-      from.offsetM > expectedOffsetM + rangeM
-    ) {
-      continue;
-    }
+  const lastIndex = findSegmentEnd(line, expectedOffsetM + rangeM);
+  for (
+    let index = findSegmentEnd(line, expectedOffsetM - rangeM);
+    index <= lastIndex;
+    index++
+  ) {
+    const from = line.vertices[index - 1];
+    const to = line.vertices[index];
     const segmentX = to.x - from.x;
     const segmentY = to.y - from.y;
     const ratio = getClampedRatio(

@@ -8,24 +8,27 @@ import {
   toPlanePoint,
 } from './routeLine';
 
-// Finds the walker's offset with the Viterbi algorithm over a window of offsets.
-// GPS error changes slowly, so the likeliest walk is the one whose residual
-// (fix minus route point) changes least. Unlike a nearest-point projection, this
-// follows the route's shape under a constant error and does not hop between legs.
+// Finds the walker's offset with a beam search over candidate offsets. GPS error
+// changes slowly, so the likeliest candidate is the one whose residual (fix minus
+// route point) changes least. Unlike a nearest-point projection, this follows
+// the route's shape under a constant error and does not hop between legs.
 
-/** Per axis, and its correlation time: both measured between two phones on one walk. */
-const ERROR_DEVIATION_M = 6;
-const ERROR_CORRELATION_S = 45;
+/** Per axis, measured between two phones on one walk. */
+const ERROR_DEVIATION_M = 7;
+/** Twice the measured time, because an offset between the map and the street does not fade at all. */
+const ERROR_CORRELATION_S = 90;
+/** The standard deviation of the residual's change in one second. */
+const ERROR_CHANGE_M = 0.8;
+/** Costs are negative log-likelihoods. This one keeps a new candidate from winning on noise. */
+const NEW_CANDIDATE_COST = 2;
+/** Per meter. */
+const BACKWARD_COST = 0.3;
 
-const CANDIDATE_SPACING_M = 2;
-const WINDOW_M = 20;
+const CANDIDATE_SPACING_M = 3;
+const WINDOW_M = 18;
 const MAX_WALKING_SPEED_MPS = 2;
-/** Costs are negative log-likelihoods. These two are per meter. */
-const BACKWARD_COST = 0.1;
-const SKIP_COST = 1;
-/** The cost of a sudden change of the error, as when the phone finds other satellites. */
-const ERROR_JUMP_COST = 1;
-
+/** A fix that moves farther is matched from scratch. */
+const MAX_MOVEMENT_M = 10;
 /** A match this far from the fix is given up for a part of the route that is twice as near. */
 const RELOCATION_DISTANCE_M = 20;
 /** In a search for the nearest point, 200 m along the route weigh as much as 10 m away from it. */
@@ -50,13 +53,14 @@ export function startMatch(
   fix: LocationFix,
   expectedOffsetM: number,
 ): RouteMatch {
-  const {offsetM} = projectOntoLine(line, toPlanePoint(line, fix), {
+  const fixPoint = toPlanePoint(line, fix);
+  const {offsetM} = projectOntoLine(line, fixPoint, {
     expectedOffsetM,
     penaltyRatio: SEARCH_PENALTY_RATIO,
   });
-  return selectMatch(line, fix, offsetM, (_, residual) =>
-    getErrorCost(residual),
-  );
+  return createMatch(line, fix, [
+    {offsetM, residual: getResidual(line, fixPoint, offsetM), cost: 0},
+  ]);
 }
 
 export function advanceMatch(
@@ -64,7 +68,22 @@ export function advanceMatch(
   previous: RouteMatch,
   fix: LocationFix,
 ): RouteMatch {
-  const match = followMatch(line, previous, fix);
+  const fixPoint = toPlanePoint(line, fix);
+  const movedM = Math.hypot(
+    fixPoint.x - previous.fixPoint.x,
+    fixPoint.y - previous.fixPoint.y,
+  );
+  if (movedM > MAX_MOVEMENT_M) {
+    return startMatch(line, fix, previous.best.offsetM);
+  }
+  const elapsedS = Math.max(1, (fix.timestampMs - previous.timestampMs) / 1000);
+  const match = createMatch(
+    line,
+    fix,
+    previous.candidates.map(candidate =>
+      advanceCandidate(line, candidate, {fixPoint, movedM, elapsedS}),
+    ),
+  );
   const distanceM = getMatchDistanceM(match);
   if (distanceM <= RELOCATION_DISTANCE_M) {
     return match;
@@ -76,16 +95,11 @@ export function advanceMatch(
 /** Keeps the offset and attributes the movement of `fix` to GPS error. */
 export function holdMatch(
   line: RouteLine,
-  previous: RouteMatch,
+  {best}: RouteMatch,
   fix: LocationFix,
 ): RouteMatch {
-  const {offsetM} = previous.best;
-  return selectMatch(
-    line,
-    fix,
-    offsetM,
-    candidateM => Math.abs(candidateM - offsetM) * SKIP_COST,
-  );
+  const residual = getResidual(line, toPlanePoint(line, fix), best.offsetM);
+  return createMatch(line, fix, [{...best, residual}]);
 }
 
 /** Returns the distance from the fix to the matched point. */
@@ -93,80 +107,89 @@ export function getMatchDistanceM({best}: RouteMatch): number {
   return Math.hypot(best.residual.x, best.residual.y);
 }
 
-function followMatch(
+function advanceCandidate(
   line: RouteLine,
-  previous: RouteMatch,
-  fix: LocationFix,
-): RouteMatch {
-  const {best, fixPoint} = previous;
-  const {x, y} = toPlanePoint(line, fix);
-  const elapsedS = Math.max(1, (fix.timestampMs - previous.timestampMs) / 1000);
-  const movedM = Math.hypot(x - fixPoint.x, y - fixPoint.y);
-  if (movedM > WINDOW_M / 2) {
-    return startMatch(line, fix, best.offsetM);
-  }
-  // Around a right angle, the route is up to 1.5 times as long as the movement.
-  const reachM = Math.max(MAX_WALKING_SPEED_MPS * elapsedS, movedM * 1.5);
+  candidate: Candidate,
+  {
+    fixPoint,
+    movedM,
+    elapsedS,
+  }: {fixPoint: PlanePoint; movedM: number; elapsedS: number},
+): Candidate {
   const correlation = Math.exp(-elapsedS / ERROR_CORRELATION_S);
-  const changeVariance = ERROR_DEVIATION_M ** 2 * (1 - correlation ** 2);
-
-  function getLowestCost(offsetM: number, residual: PlanePoint): number {
-    let lowestCost = Infinity;
-    for (const origin of previous.candidates) {
-      const advanceM = offsetM - origin.offsetM;
-      const motionCost =
-        advanceM < 0
-          ? -advanceM * BACKWARD_COST
-          : Math.max(0, advanceM - reachM) * SKIP_COST;
-      const changeX = residual.x - correlation * origin.residual.x;
-      const changeY = residual.y - correlation * origin.residual.y;
-      const changeCost =
-        (changeX * changeX + changeY * changeY) / (2 * changeVariance);
-      lowestCost = Math.min(lowestCost, origin.cost + motionCost + changeCost);
-    }
-    return Math.min(
-      lowestCost,
-      best.cost + ERROR_JUMP_COST + getErrorCost(residual),
-    );
-  }
-
-  // The candidates are centered on the continuation of the best one, so an exact fix gives an exact offset.
   const correctedPoint = {
-    x: x - correlation * best.residual.x,
-    y: y - correlation * best.residual.y,
+    x: fixPoint.x - correlation * candidate.residual.x,
+    y: fixPoint.y - correlation * candidate.residual.y,
   };
-  const center = projectOntoLine(line, correctedPoint, {
-    expectedOffsetM: best.offsetM,
+  const search = {
+    expectedOffsetM: candidate.offsetM,
     penaltyRatio: SEARCH_PENALTY_RATIO,
-    rangeM: reachM,
-  });
-  return selectMatch(line, fix, center.offsetM, getLowestCost);
+    // Around a right angle, the route is up to 1.5 times as long as the movement.
+    rangeM: Math.max(MAX_WALKING_SPEED_MPS * elapsedS, movedM * 1.5),
+  };
+  let {offsetM} = projectOntoLine(line, correctedPoint, search);
+  if (offsetM < candidate.offsetM) {
+    // While the fix is still ahead, its retreat is a return from an overshoot and not a walk back.
+    const nearestM = projectOntoLine(line, fixPoint, search).offsetM;
+    offsetM = Math.min(candidate.offsetM, Math.max(offsetM, nearestM));
+  }
+  const changeCost = getGaussianCost(
+    getResidual(line, correctedPoint, offsetM),
+    ERROR_CHANGE_M ** 2 * elapsedS,
+  );
+  const backwardCost = Math.max(0, candidate.offsetM - offsetM) * BACKWARD_COST;
+  return {
+    offsetM,
+    residual: getResidual(line, fixPoint, offsetM),
+    cost: candidate.cost + changeCost + backwardCost,
+  };
 }
 
-function getErrorCost({x, y}: PlanePoint): number {
-  return (x * x + y * y) / (2 * ERROR_DEVIATION_M ** 2);
-}
-
-function selectMatch(
+/** Keeps one candidate per interval around the best one: a survivor, or a new one if that is likelier. */
+function createMatch(
   line: RouteLine,
   fix: LocationFix,
-  centerM: number,
-  getCost: (offsetM: number, residual: PlanePoint) => number,
+  survivors: Candidate[],
 ): RouteMatch {
   const fixPoint = toPlanePoint(line, fix);
+  const best = survivors.reduce(getLikelier);
   const candidates: Candidate[] = [];
   for (
     let shiftM = -WINDOW_M;
     shiftM <= WINDOW_M;
     shiftM += CANDIDATE_SPACING_M
   ) {
-    const offsetM = Math.min(Math.max(centerM + shiftM, 0), line.lengthM);
-    const {x, y} = getPointAt(line, offsetM);
-    const residual = {x: fixPoint.x - x, y: fixPoint.y - y};
-    candidates.push({offsetM, residual, cost: getCost(offsetM, residual)});
+    const offsetM = Math.min(Math.max(best.offsetM + shiftM, 0), line.lengthM);
+    const residual = getResidual(line, fixPoint, offsetM);
+    const cost =
+      best.cost +
+      NEW_CANDIDATE_COST +
+      getGaussianCost(residual, ERROR_DEVIATION_M ** 2);
+    candidates.push(
+      survivors
+        .filter(
+          survivor =>
+            Math.abs(survivor.offsetM - offsetM) <= CANDIDATE_SPACING_M / 2,
+        )
+        .reduce(getLikelier, {offsetM, residual, cost}),
+    );
   }
-  const best = candidates.reduce((lowest, candidate) =>
-    candidate.cost < lowest.cost ? candidate : lowest,
-  );
   return {best, candidates, fixPoint, timestampMs: fix.timestampMs};
+}
+
+function getLikelier(first: Candidate, second: Candidate): Candidate {
+  return second.cost < first.cost ? second : first;
+}
+
+function getGaussianCost({x, y}: PlanePoint, variance: number): number {
+  return (x * x + y * y) / (2 * variance);
+}
+
+function getResidual(
+  line: RouteLine,
+  point: PlanePoint,
+  offsetM: number,
+): PlanePoint {
+  const {x, y} = getPointAt(line, offsetM);
+  return {x: point.x - x, y: point.y - y};
 }

@@ -19,7 +19,7 @@ export default {
     awayFromStart:
       'The route starts {{distance}} away. Directions begin when you reach it.',
     unmappedStart: 'The way to the path is not mapped.',
-    shared_street: 'Shared with cars.',
+    shared_street: 'The street is shared with cars.',
     underground: 'Underground passage. Location may be lost.',
   },
   street: {
@@ -107,8 +107,8 @@ export default {
   },
   detail: {
     audibleSignal: 'Audible signal.',
-    silentSignal: 'Signal without sound.',
-    signal: 'Signal, sound unknown.',
+    silentSignal: 'Traffic light without sound.',
+    signal: 'Traffic light, sound unknown.',
     noSignal: 'No signal.',
     signalUnknown: 'Signal unknown.',
     tactilePaving: 'Tactile paving.',

@@ -66,7 +66,6 @@ function isCurrent(state: GuidanceState, message: GuidanceMessage): boolean {
     )
     .with(
       {type: 'near_destination'},
-      {type: 'destination_direction'},
       {type: 'route_unchanged'},
       {type: 'back_on_route'},
       () => isDirecting(state),
@@ -76,6 +75,7 @@ function isCurrent(state: GuidanceState, message: GuidanceMessage): boolean {
       {type: 'reroute_failed'},
       () => routeState === 'offRoute',
     )
+    .with({type: 'destination_direction'}, () => isTracking(state))
     .with({type: 'location_uncertain'}, () => state.isLocationUncertain)
     .with({type: 'location_recovered'}, () => !state.isLocationUncertain)
     .with(

@@ -34,6 +34,10 @@ export function composeHazardCalls(
           composeHazardPosition(i18n, state, step),
           isFirst && composeProperties(i18n, step),
           markM === 10 && composeExtent(i18n, state, step),
+          markM === 10 &&
+            !isFirst &&
+            step.crossing?.kind === 'unmarked' &&
+            i18n.t('speech:detail.traffic'),
         ),
       ),
   );

@@ -1,0 +1,275 @@
+import type {Step} from '@gilnoon/domain';
+
+import {
+  EAST,
+  type Leg,
+  NORTH,
+  createCrosswalk,
+  createTestPlan,
+  getPosition,
+} from '../../test/guidance/createTestPlan';
+import {startTestWalk} from '../../test/guidance/startTestWalk';
+
+const HAZARD_WORDS =
+  /^(Crosswalk|Road with|Stairs|Escalator|Elevator|Ramp|Side street)/;
+const CROSSWALK_THEN_TURN = createTestPlan([
+  [NORTH, 60],
+  [NORTH, 20, createCrosswalk({hasAudibleSignal: true})],
+  [EAST, 100],
+]);
+
+function createStairs(stairs: Partial<Step['stairs']> = {}): Partial<Step> {
+  return {
+    hazard: 'stairs',
+    stairs: {
+      direction: null,
+      stepCount: null,
+      hasHandrail: null,
+      isEscalator: false,
+      ...stairs,
+    },
+  };
+}
+
+describe('hazard calls', () => {
+  test.each<[string, Partial<Step>, string[]]>([
+    [
+      'a crosswalk with an audible signal',
+      createCrosswalk({hasAudibleSignal: true}),
+      [
+        "Crosswalk at 12 o'clock, 30 meters. Audible signal.",
+        "Crosswalk at 12 o'clock, 10 meters. 20 meters long.",
+      ],
+    ],
+    [
+      'a crosswalk whose signal is unknown',
+      createCrosswalk({endsOnIsland: true}),
+      [
+        "Crosswalk at 12 o'clock, 30 meters. Signal unknown.",
+        "Crosswalk at 12 o'clock, 10 meters. 20 meters to an island.",
+      ],
+    ],
+    [
+      'an unmarked crossing',
+      createCrosswalk({kind: 'unmarked'}),
+      [
+        "Road with no crosswalk at 12 o'clock, 30 meters. Watch for cars.",
+        "Road with no crosswalk at 12 o'clock, 10 meters. 20 meters long. Watch for cars.",
+      ],
+    ],
+    [
+      'stairs going down',
+      createStairs({direction: 'down', stepCount: 12, hasHandrail: true}),
+      [
+        "Stairs going down at 12 o'clock, 30 meters. Handrail.",
+        "Stairs going down at 12 o'clock, 10 meters. 12 steps.",
+      ],
+    ],
+    [
+      'stairs of unknown direction',
+      createStairs(),
+      [
+        "Stairs, may go down at 12 o'clock, 30 meters.",
+        "Stairs, may go down at 12 o'clock, 10 meters.",
+      ],
+    ],
+    [
+      'an elevator',
+      {hazard: 'elevator'},
+      [
+        "Elevator at 12 o'clock, 30 meters.",
+        "Elevator at 12 o'clock, 10 meters.",
+      ],
+    ],
+    [
+      'a side street',
+      createCrosswalk({kind: 'side_street', lengthM: 6}),
+      ['Side street in 10 meters. Watch for cars.'],
+    ],
+  ])('describes %s', async (_, step, expected) => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [NORTH, 100, step],
+      ]),
+    );
+    await walk.walkTo(100);
+    expect(walk.getSpeech(HAZARD_WORDS)).toEqual(expected);
+  });
+
+  test('a hazard that is already within 10 m at Start is called once, first and in full', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 8],
+        [NORTH, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkTo(20);
+    expect(walk.getSpeech()).toEqual([
+      "Crosswalk at 12 o'clock, 10 meters. Signal unknown. 20 meters long.",
+      'Guidance started. Follow Maple Road with traffic on your left.',
+    ]);
+  });
+
+  test('a hazard around a corner gets no hour', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [EAST, 15],
+        [EAST, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkTo(50);
+    expect(walk.getSpeech(HAZARD_WORDS)).toEqual([
+      'Crosswalk in 30 meters, after the route turns right. Signal unknown.',
+    ]);
+  });
+
+  test('hazards close together share a sentence', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [NORTH, 8, createCrosswalk({lengthM: 6})],
+        [NORTH, 100, createStairs()],
+      ]),
+    );
+    await walk.walkTo(52);
+    expect(walk.getSpeech().at(-1)).toBe(
+      "Crosswalk at 12 o'clock, 10 meters. 5 meters long. Then stairs.",
+    );
+  });
+
+  test('the signal of the next crosswalk cannot be taken for that of the present one', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [NORTH, 31, createCrosswalk()],
+        [NORTH, 100, createCrosswalk({hasAudibleSignal: true})],
+      ]),
+    );
+    await walk.walkTo(65);
+    expect(walk.getSpeech(/Audible/)).toEqual([
+      'Crosswalk further on, in 30 meters. Audible signal.',
+    ]);
+  });
+
+  test('backward GPS drift does not delay the 10 m call past the curb', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
+    await walk.walkTo(30);
+    for (let offsetM = 31; offsetM < 60; offsetM++) {
+      await walk.hold({
+        position: getPosition(0, 30 + (offsetM - 30) * 0.4),
+        speedMps: 1,
+      });
+    }
+    expect(walk.getSpeech(/meters long/)).toHaveLength(1);
+  });
+
+  test('speaks Korean without a command to cross', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN, {language: 'ko'});
+    await walk.walkTo(75);
+    expect(walk.getSpeech(/^횡단보도/)).toEqual([
+      '횡단보도, 12시 방향 30미터. 음향신호기 있음.',
+      '횡단보도, 12시 방향 10미터. 길이 20미터. 건너편에서는 오른쪽입니다.',
+    ]);
+  });
+});
+
+describe('at the curb', () => {
+  test('a turn onto a crosswalk is described, with no imperative and no turn or alignment vibration', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [EAST, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkTo(45);
+    walk.log.clear();
+    await walk.walkTo(78);
+    expect(walk.getSpeech()).toEqual([
+      'Crosswalk in 10 meters, on your right. 20 meters long.',
+    ]);
+    expect(walk.getVibrations()).toEqual(['hazard']);
+  });
+
+  test('the far side turn is previewed, and called only past the far curb', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN, {
+      headingDeg: null,
+      settings: {announceEveryM: 5},
+    });
+    await walk.walkTo(80, {speedMps: 0.8});
+    expect(walk.getSpeech().at(-1)).toMatch(
+      /On the far side, the route turns right\.$/,
+    );
+
+    await walk.walkTo(82, {speedMps: 0.8});
+    expect(walk.getSpeech().at(-1)).toBe('Turn right.');
+  });
+
+  test('Repeat gives the direction of the crosswalk', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [EAST, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkTo(60);
+    walk.controller.repeat();
+    expect(walk.getSpeech().at(-1)).toMatch(
+      /^Crosswalk here, at 3 o'clock\. Signal unknown\. 20 meters long\./,
+    );
+  });
+
+  test('"heading unavailable" is not said', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN, {headingDeg: null});
+    await walk.walkTo(60);
+    walk.log.clear();
+    await walk.stand(10);
+    walk.controller.repeat();
+    await walk.stand(20);
+    expect(walk.getSpeech()).toEqual([
+      expect.stringMatching(/^Crosswalk here\./),
+    ]);
+  });
+});
+
+describe('field scenarios', () => {
+  const SHORT_CROSSWALK: Leg = [NORTH, 10, createCrosswalk({lengthM: 10})];
+
+  test.each<[string, Leg[], number]>([
+    ['at a curb', [[NORTH, 60], SHORT_CROSSWALK, [EAST, 100]], 60],
+    [
+      'on an island',
+      [[NORTH, 60], SHORT_CROSSWALK, SHORT_CROSSWALK, [EAST, 100]],
+      70,
+    ],
+  ])(
+    "a 120 s wait %s, drifting 15 m: the far side's turn is not called and no hazard is repeated",
+    async (_, legs, curbM) => {
+      const walk = await startTestWalk(createTestPlan(legs));
+      await walk.walkTo(curbM);
+      await walk.stand(1);
+      walk.log.clear();
+      for (let second = 1; second <= 120; second++) {
+        await walk.hold({
+          position: getPosition(0, curbM + (15 * second) / 120),
+        });
+      }
+      await walk.walkTo(curbM + 6, {error: {bearingDeg: NORTH, distanceM: 15}});
+      expect(walk.log.getEvents()).toEqual([]);
+    },
+  );
+
+  test('three slightly kinked crossings in a straight street: three crosswalk calls, no turns', async () => {
+    const block: Leg[] = [
+      [25, 8, createCrosswalk({lengthM: 8})],
+      [NORTH, 60],
+    ];
+    const walk = await startTestWalk(
+      createTestPlan([[NORTH, 60], ...block, ...block, ...block]),
+    );
+    await walk.walkTo(240);
+    expect(walk.getSpeech(/meters long/)).toHaveLength(3);
+    expect(walk.getSpeech(/turn|bear/i)).toEqual([]);
+  });
+});
