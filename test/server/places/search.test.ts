@@ -11,8 +11,17 @@ map.addNode(60, 300, {railway: 'subway_entrance', ref: '2'});
 map.addNode(0, 200, {railway: 'subway_entrance', ref: '12'});
 map.addNode(4000, 4000, {...station, name: '건대입구'});
 map.addNode(-5000, 6000, {...station, name: '서울역'});
+map.addNode(-4000, 7000, {...station, name: '솔밭', alt_name: '강남'});
 map.addNode(10, 0, {highway: 'bus_stop', name: '강남역', ref: '22-009'});
 map.addNode(10, 20, {highway: 'bus_stop', name: '강남역2번출구'});
+map.addNode(1500, 0, {
+  amenity: 'bus_station',
+  name: '솔숲터미널',
+  short_name: '강남',
+  wikidata: 'Q2',
+});
+map.addNode(4000, 4100, {shop: 'convenience', name: 'CU'});
+map.addNode(0, -300, {shop: 'convenience', name: '씨유'});
 map.addNode(20, 0, {amenity: 'restaurant', name: '강남역 라면집'});
 map.addNode(30, 0, {amenity: 'school', name: '서울역삼초등학교'});
 map.addNode(80, 0, {shop: 'convenience', name: '세븐일레븐역삼점'});
@@ -72,7 +81,9 @@ async function searchNames(text, ...options) {
 test.each([
   '강남역',
   '강남 역',
+  '강남',
   '강나',
+  '서울 강남역',
   '강남ㅇ',
   '강남ㅇㆍ',
   'ㄱㄴㅇ',
@@ -124,6 +135,7 @@ test.each([
   ['the short name of a school', '역삼초', '서울역삼초등학교'],
   ['a kind of place', 'pharmacy', '온누리약국'],
   ['a kind of place near a station', '건대역 화장실', '광장 화장실'],
+  ['a branch that is mapped without its branch name', '씨유 건대점', 'CU'],
   ['a bus stop by its number', '22009', '강남역'],
   ['a name with a percent sign', '100%', '100% 로스터스'],
   ['a name with a quote and an underscore', "joe's_", "Joe's_Bar"],
@@ -159,8 +171,19 @@ test.each(['%%', '__', "' OR 1=1 --", '"', '\\', '', '!(&|:*'])(
   },
 );
 
+test('another building number is not a typo', async () => {
+  expect(await search('테헤란로 159')).toEqual([]);
+});
+
 test('works without a position', async () => {
   expect((await searchNames('달맞이미술관', null))[0]).toBe('달맞이미술관');
+});
+
+test("a station's name outranks another station's second name", async () => {
+  expect((await searchNames('강남역', null)).slice(0, 2)).toEqual([
+    '강남역',
+    '솔밭역',
+  ]);
 });
 
 test('answers in English', async () => {

@@ -59,7 +59,10 @@ export function matchWithTypo(
   query: ParsedQuery,
   document: SearchDocument,
 ): Match | null {
-  const keys = [...document.names, ...document.keywords];
+  // Another number is another house, exit or bus stop, not a misspelling.
+  const keys = [...document.names, ...document.keywords].filter(
+    key => !/\d/.test(query.key) || getDigits(key) === getDigits(query.key),
+  );
   const queryJamo = toJamo(query.key);
   const similarKeys = keys.filter(
     key => Math.abs(key.length - query.key.length) <= 1,
@@ -87,6 +90,10 @@ export function isLongEnoughForTypo(key: string): boolean {
   return (
     !isInitialsQuery(key) && key.length >= ([...key].some(isSyllable) ? 3 : 5)
   );
+}
+
+function getDigits(key: string): string {
+  return key.replace(/\D/g, '');
 }
 
 function isInitialsQuery(key: string): boolean {

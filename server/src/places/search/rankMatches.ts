@@ -8,13 +8,16 @@ export interface MatchedCandidate extends Candidate {
   match: Match;
 }
 
+type PartialMatchKind = Exclude<MatchKind, 'exact' | 'keyword'>;
+
+export const STATION_SUFFIXES = ['역', 'station'];
+
 // Scores are in the unit of the distance penalty: 1 at 170 m, 2.4 at 1 km, 4.6 at 10 km, 8 at 300 km.
 const DISTANCE_SCALE_M = 100;
 const MAX_EXACT_SCORE = 10;
 /** For an exact name that is also a common word. */
 const MIN_EXACT_SCORE = 2;
-const MATCH_SCORES: Record<Exclude<MatchKind, 'exact'>, number> = {
-  keyword: MAX_EXACT_SCORE,
+const MATCH_SCORES: Record<PartialMatchKind, number> = {
   address: MAX_EXACT_SCORE,
   prefix: 0,
   infix: -0.5,
@@ -28,6 +31,7 @@ const COVERAGE_SCORE = 1.5;
 /** The share of a positive prominence that a partial match earns. */
 const PARTIAL_NAME_PROMINENCE_WEIGHT = 0.7;
 const PARTIAL_ALIAS_PROMINENCE_WEIGHT = 0.4;
+const SECOND_NAME_PENALTY = 0.5;
 /** This many names that end with the query make it a common word, such as 순대국밥. */
 const MIN_COMMON_WORD_COUNT = 3;
 const MIN_CHAIN_BRANCH_COUNT = 2;
@@ -52,10 +56,11 @@ export function rankMatches(
     new Set(namesEndingWithQuery).size >= MIN_COMMON_WORD_COUNT;
   const isKeyword = candidates.some(({match}) => match.kind === 'keyword');
 
-  function getTextScore({match, prominence, names}: MatchedCandidate): number {
+  function getTextScore(candidate: MatchedCandidate): number {
+    const {match, prominence} = candidate;
     if (match.kind === 'keyword') {
       // The nearest of its kind comes first, however small.
-      return MATCH_SCORES.keyword;
+      return MAX_EXACT_SCORE;
     }
     if (
       match.kind === 'exact' ||
@@ -63,23 +68,15 @@ export function rankMatches(
     ) {
       const isDistinctive =
         !isKeyword && (!isCommonWord || prominence >= PROMINENT_THRESHOLD);
-      return (
-        prominence +
-        (isDistinctive ? getExactScore(query.key) : MIN_EXACT_SCORE)
-      );
+      const exactScore = isDistinctive
+        ? getExactScore(query.key)
+        : MIN_EXACT_SCORE;
+      // 신사역 is the name of one station and the second name of another.
+      const isSecondName =
+        prominence >= PROMINENT_THRESHOLD && !isDisplayNameMatch(candidate);
+      return prominence + exactScore - (isSecondName ? SECOND_NAME_PENALTY : 0);
     }
-    const coverage = Math.min(1, query.key.length / match.key.length);
-    const isDisplayName = names
-      .slice(0, 2)
-      .some(name => [name, toInitials(name)].includes(match.key));
-    const prominenceWeight = isDisplayName
-      ? PARTIAL_NAME_PROMINENCE_WEIGHT
-      : PARTIAL_ALIAS_PROMINENCE_WEIGHT;
-    return (
-      Math.min(prominence, prominence * prominenceWeight) +
-      MATCH_SCORES[match.kind] +
-      COVERAGE_SCORE * coverage
-    );
+    return getPartialScore(query, candidate, match.kind);
   }
 
   return candidates
@@ -95,6 +92,37 @@ export function rankMatches(
         (first.candidate.placeId < second.candidate.placeId ? -1 : 1),
     )
     .map(({candidate}) => candidate);
+}
+
+function getPartialScore(
+  query: ParsedQuery,
+  candidate: MatchedCandidate,
+  kind: PartialMatchKind,
+): number {
+  const {match, prominence} = candidate;
+  const coverage = Math.min(1, query.key.length / match.key.length);
+
+  const prominenceWeight = isDisplayNameMatch(candidate)
+    ? PARTIAL_NAME_PROMINENCE_WEIGHT
+    : PARTIAL_ALIAS_PROMINENCE_WEIGHT;
+  const score =
+    Math.min(prominence, prominence * prominenceWeight) +
+    MATCH_SCORES[kind] +
+    COVERAGE_SCORE * coverage;
+
+  // 강남 means the station, but 강남구청 means the office, whose exact name adds its prominence.
+  const isStationStem =
+    prominence >= PROMINENT_THRESHOLD &&
+    STATION_SUFFIXES.some(suffix => match.key === query.key + suffix);
+  return isStationStem
+    ? Math.max(score + MIN_EXACT_SCORE, getExactScore(query.key))
+    : score;
+}
+
+function isDisplayNameMatch({names, match}: MatchedCandidate): boolean {
+  return names
+    .slice(0, 2)
+    .some(name => [name, toInitials(name)].includes(match.key));
 }
 
 /** The longer the query, the less likely that it equals a name on the way to a longer one. */
