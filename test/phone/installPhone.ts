@@ -30,21 +30,27 @@ function createPhone(os, database) {
     system,
     runHeadlessTask,
   });
-  // In the background, Android gives location and audio focus only to a foreground service.
-  const hasForegroundAccess = () =>
-    os === 'ios' || system.isForeground() || notifications.service !== null;
+  const hasService = () => notifications.service !== null;
+  const location = createLocationDouble({
+    os,
+    emit,
+    system,
+    permissions,
+    hasService,
+  });
+  // In the background, iOS suspends an app without a location watch, and Android
+  // gives audio focus only to a foreground service.
+  const canPlayAudio = () =>
+    system.isForeground() ||
+    (os === 'ios' ? location.isBackgroundWatchRunning() : hasService());
 
   return {
     system,
     permissions,
     notifications,
     compass: createCompassDouble({os, emit}),
-    location: createLocationDouble({
-      emit,
-      permissions,
-      canReadLocation: hasForegroundAccess,
-    }),
-    speech: createSpeechDouble({os, emit, canPlayAudio: hasForegroundAccess}),
+    location,
+    speech: createSpeechDouble({os, emit, canPlayAudio}),
     sqlite: createSqliteDouble({os, database}),
     timer: createBackgroundTimerDouble({emit}),
     vibration: createVibrationDouble({os, system}),

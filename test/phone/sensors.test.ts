@@ -154,6 +154,11 @@ describe.each(PLATFORMS)('on %s', os => {
       expect(await callService('requestNotificationAccess')).toBe(value);
     });
 
+    test('reports a failed notification request as a refusal', async () => {
+      phone.permissions.failsToRequestNotifications = true;
+      expect(await callService('requestNotificationAccess')).toBe(false);
+    });
+
     test("opens the app's settings after a refusal", async () => {
       await callService('openSystemSettings', 'denied');
       expect(phone.permissions.openedSettings).toEqual(['application']);

@@ -81,6 +81,11 @@ export function createBackgroundSession(): BackgroundSessionService {
   return {
     start: (content, onRepeat) =>
       enqueueTask(async () => {
+        // Android may accept a start from the background. The service then gets no
+        // location, and from Android 14 it crashes the process.
+        if (!appStateService.isForeground()) {
+          return false;
+        }
         onRepeatPress = onRepeat;
         try {
           await startForegroundService(content);

@@ -42,7 +42,8 @@ function getStartTimesMs(pulses: Pulse[]): number[] {
   });
 }
 
-function playCoreHaptics(pulses: Pulse[]): void {
+/** Core Haptics on iOS. On Android, as patched, an alarm vibration. */
+function playHaptics(pulses: Pulse[]): void {
   HapticFeedback.triggerPattern(
     getStartTimesMs(pulses).map((time, index) => ({
       type: 'continuous',
@@ -50,7 +51,8 @@ function playCoreHaptics(pulses: Pulse[]): void {
       duration: pulses[index].durationMs,
       intensity: 1,
     })),
-    {enableVibrateFallback: true},
+    // Otherwise Android's silent mode mutes it.
+    {ignoreAndroidSystemSettings: true},
   );
 }
 
@@ -75,9 +77,13 @@ function createIosVibration(): VibrationService {
   return {
     vibrate(pattern) {
       pendingPulses.forEach(cancelPulse => cancelPulse());
-      // Core Haptics plays only while the app is active, and is too weak for the alert.
-      if (AppState.currentState === 'active' && pattern !== 'off_route') {
-        playCoreHaptics(PATTERNS[pattern]);
+      // Core Haptics needs an iPhone 8 and an active app, and is too weak for the alert.
+      if (
+        HapticFeedback.isSupported() &&
+        AppState.currentState === 'active' &&
+        pattern !== 'off_route'
+      ) {
+        playHaptics(PATTERNS[pattern]);
       } else {
         pendingPulses = scheduleSystemPulses(PATTERNS[pattern]);
       }
@@ -85,12 +91,9 @@ function createIosVibration(): VibrationService {
   };
 }
 
-/** The haptics library is not used here: it plays as touch feedback, which users switch off. */
+/** React Native's `Vibration` is not used: Android drops it in battery saver, and a short one with touch feedback off. */
 const androidVibration: VibrationService = {
-  vibrate: pattern =>
-    Vibration.vibrate(
-      PATTERNS[pattern].flatMap(pulse => [pulse.delayMs, pulse.durationMs]),
-    ),
+  vibrate: pattern => playHaptics(PATTERNS[pattern]),
 };
 
 export function createVibrationService(): VibrationService {

@@ -1,5 +1,7 @@
 import notifee, {
+  AndroidDefaults,
   type AndroidImportance,
+  AndroidVisibility,
   type NotificationAndroid,
 } from '@notifee/react-native';
 
@@ -31,6 +33,10 @@ export async function displayNotification(
     android: {
       channelId: id,
       importance,
+      // Android 7 has no channels, and notifee's default adds sound and vibration.
+      defaults: [AndroidDefaults.LIGHTS],
+      // The text names no place, so the lock screen may show it.
+      visibility: AndroidVisibility.PUBLIC,
       smallIcon: 'ic_notification',
       pressAction: {id: 'default'},
       ...android,

@@ -74,10 +74,12 @@ export const permissionService: PermissionService = {
       : getAndroidAccess(await requestMultiple(ANDROID_PERMISSIONS), 'denied');
   },
 
-  async requestNotificationAccess() {
-    const {status} = await requestNotifications(['alert']);
-    return status === 'granted';
-  },
+  // iOS rejects when it reports an error, and Android without an activity.
+  requestNotificationAccess: () =>
+    requestNotifications(['alert']).then(
+      ({status}) => status === 'granted',
+      () => false,
+    ),
 
   openSystemSettings(access) {
     // iOS has no public link to the Location Services screen.

@@ -1,4 +1,4 @@
-/** The `RNBackgroundTimer` native module, which cannot cancel a timeout. */
+/** The `RNBackgroundTimer` native module, as patched. It cannot cancel a timeout. */
 export function createBackgroundTimerDouble({emit}) {
   const timer = {isWakeLockHeld: false};
 

@@ -5,13 +5,27 @@ const TIMEOUT = {code: 3, message: 'Location request timed out'};
 const UNKNOWN_VALUES = {accuracy: -1, heading: -1, speed: -1};
 
 /** The `RNFusedLocation` native module of react-native-geolocation-service, as patched. */
-export function createLocationDouble({emit, permissions, canReadLocation}) {
+export function createLocationDouble({
+  os,
+  emit,
+  system,
+  permissions,
+  hasService,
+}) {
+  let hasStartedInForeground = false;
   const location = {
     /** Null while no watch is running. */
     watchOptions: null,
     dialogCount: 0,
+    /** With while-in-use access, iOS continues only a watch that started in the foreground. */
+    isBackgroundWatchRunning: () =>
+      location.watchOptions !== null &&
+      (os === 'ios' ? hasStartedInForeground : hasService()),
     deliverFix(coords) {
-      if (location.watchOptions && canReadLocation()) {
+      const isWatching = system.isForeground()
+        ? location.watchOptions !== null
+        : location.isBackgroundWatchRunning();
+      if (isWatching && !findError({showLocationDialog: false})) {
         emit('geolocationDidChange', {
           coords: {...UNKNOWN_VALUES, ...coords},
           timestamp: Date.now(),
@@ -40,6 +54,7 @@ export function createLocationDouble({emit, permissions, canReadLocation}) {
         setTimeout(() => emit('geolocationError', error), 0);
       } else {
         location.watchOptions = options;
+        hasStartedInForeground = system.isForeground();
       }
     },
     stopObserving() {

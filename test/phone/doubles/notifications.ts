@@ -15,6 +15,8 @@ export function createNotificationsDouble({os, emit, system, runHeadlessTask}) {
     service: null,
     runningTaskCount: 0,
     failsToDisplay: false,
+    /** True before Android 12, and for an app without battery optimization. */
+    acceptsBackgroundStart: false,
     async pressAction({pressAction}) {
       const event = {type: ACTION_PRESS_EVENT_TYPE, detail: {pressAction}};
       if (system.isForeground()) {
@@ -32,7 +34,7 @@ export function createNotificationsDouble({os, emit, system, runHeadlessTask}) {
   }
 
   function startService(notification) {
-    if (!system.isForeground()) {
+    if (!system.isForeground() && !notifications.acceptsBackgroundStart) {
       throw new Error('ForegroundServiceStartNotAllowedException');
     }
     if (!notifications.service) {

@@ -10,6 +10,7 @@ export function createPermissionsDouble({os}) {
     locationAnswer: 'precise',
     isLocationSwitchOn: true,
     areNotificationsAllowed: true,
+    failsToRequestNotifications: false,
     promptCount: 0,
     openedSettings: [],
     hasLocation: () =>
@@ -64,9 +65,14 @@ export function createPermissionsDouble({os}) {
       }
       return permissions.location === 'precise' ? 'full' : 'reduced';
     },
-    requestNotifications: async () => ({
-      status: permissions.areNotificationsAllowed ? 'granted' : 'blocked',
-    }),
+    async requestNotifications() {
+      if (permissions.failsToRequestNotifications) {
+        throw new Error('Notifications are not allowed for this application');
+      }
+      return {
+        status: permissions.areNotificationsAllowed ? 'granted' : 'blocked',
+      };
+    },
     openSettings: async type => void permissions.openedSettings.push(type),
   };
 

@@ -76,8 +76,8 @@ export function createSpeechDouble({os, emit, canPlayAudio}) {
         os === 'android' && !skipTransform ? transformedRate : rate;
     }),
     speak: requireEngine(text => {
-      if (os === 'android' && (speech.isInCall || !canPlayAudio())) {
-        throw new Error('Failed to request audio focus');
+      if (!canPlayAudio() || (os === 'android' && speech.isInCall)) {
+        throw new Error('The app cannot play audio now');
       }
       if (playing) {
         throw new Error('The double does not model the native queue.');
