@@ -26,7 +26,6 @@ export function HeadingArrow(): ReactElement {
   return (
     <View testID={hasHeading ? 'map-heading-arrow' : 'map-position-dot'}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Circle cx={50} cy={50} r={50} fill={colors.accent} opacity={0.24} />
         {hasHeading ? (
           <Path d={ARROW} strokeLinejoin="round" {...paint} />
         ) : (

@@ -1,5 +1,6 @@
 import {useAtomValue} from 'jotai';
 import {type ReactElement, useMemo} from 'react';
+import {View} from 'react-native';
 
 import {CATEGORY_GLYPHS} from '@/components/icons';
 import {listOriginAtom} from '@/places/listOrigin';
@@ -9,27 +10,14 @@ import type {Coordinates, Place} from '@gilnoon/domain';
 import {HeadingArrow} from './HeadingArrow';
 import {MapCanvas} from './MapCanvas';
 import {MapPin} from './MapPin';
-import {dropOverlapping, getZoom, projectPosition} from './projection';
+import {getSurroundingsZoom} from './getSurroundingsZoom';
+import {dropOverlapping, projectPosition} from './projection';
 import {useHeadingRotation} from './useHeadingRotation';
-import {useMapLayout} from './useMapLayout';
+import {getMarkerBox, useMapLayout} from './useMapLayout';
 
 const MAX_PIN_COUNT = 6;
 
-/** The zoom keeps this many of the nearest places in the frame at every heading, within the limits below. */
-const FRAMED_PLACE_COUNT = 3;
-const MIN_FRAMED_RADIUS_M = 50;
-/** Beyond this, the streets around the walker become too fine to see. */
-const MAX_FRAMED_RADIUS_M = 150;
-
-function getFramedRadiusM(places: Place[], origin: Coordinates): number {
-  const distancesM = places
-    .slice(0, FRAMED_PLACE_COUNT)
-    .map(place => getPlaceDistanceM(place, origin));
-  return Math.min(
-    MAX_FRAMED_RADIUS_M,
-    Math.max(MIN_FRAMED_RADIUS_M, ...distancesM),
-  );
-}
+const HALO_SIZE_IN_PINS = 2.4;
 
 interface SurroundingsSceneProps {
   center: Coordinates;
@@ -41,13 +29,15 @@ export function SurroundingsScene({
   center,
   places,
 }: SurroundingsSceneProps): ReactElement {
-  const {height, pinSize} = useMapLayout();
+  const layout = useMapLayout();
+  const {canvasSize, pinSize} = layout;
   const {canvasAngle, pinAngle} = useHeadingRotation();
   // The list origin moves only after a real move, so GPS noise does not change the zoom.
   const origin = useAtomValue(listOriginAtom) ?? center;
-  const zoom = getZoom(
+  const zoom = getSurroundingsZoom(
     origin.lat,
-    getFramedRadiusM(places, origin) / ((height - pinSize) / 2),
+    places.map(place => getPlaceDistanceM(place, origin)),
+    layout,
   );
   const {lat, lon} = center;
   const camera = useMemo(() => ({center: {lat, lon}, zoom}), [lat, lon, zoom]);
@@ -62,6 +52,14 @@ export function SurroundingsScene({
   return (
     <>
       <MapCanvas camera={camera} angle={canvasAngle}>
+        <View
+          className="rounded-full bg-accent opacity-25"
+          style={getMarkerBox(
+            {x: 0, y: 0},
+            pinSize * HALO_SIZE_IN_PINS,
+            canvasSize,
+          )}
+        />
         {pins.map(({place, point}) => (
           <MapPin
             key={place.id}

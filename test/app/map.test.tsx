@@ -12,7 +12,7 @@ async function turnTo(app, headingDeg) {
 }
 
 function getRotationDeg(element) {
-  return parseFloat(getAnimatedStyle(element).transform[0].rotate);
+  return parseFloat(getAnimatedStyle(element).transform[0].rotate.value);
 }
 
 test('the map is hidden from the screen reader', async () => {

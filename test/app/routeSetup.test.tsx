@@ -68,7 +68,7 @@ describe('summary', () => {
     ['Willow Bakery', 'Crosses a road without a crosswalk.'],
     [
       'Underground Bookshop',
-      'Part of the way is underground, where guidance can lose your location.',
+      'Part of the way is below ground, where guidance can lose your location.',
     ],
   ])('to %s shows and says "%s"', async (destination, note) => {
     const app = await launchApp();

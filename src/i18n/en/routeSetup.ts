@@ -43,7 +43,7 @@ export default {
       '$t(place:entrance.unknown). $t(place:entrance.unknownDetail)',
     entranceSteps: 'This entrance has steps.',
     underground:
-      'Part of the way is underground, where guidance can lose your location.',
+      'Part of the way is below ground, where guidance can lose your location.',
     sharedStreet: 'Part of the way is shared with cars.',
     inferredSidewalk:
       'Some sidewalks are not on the map. The route assumes one beside the road.',
