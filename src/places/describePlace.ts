@@ -13,8 +13,7 @@ export function joinPhrases(parts: (string | null | false)[]): string {
 /** Joins the parts that are present as sentences to be spoken. */
 export function joinSentences(parts: (string | null | false)[]): string {
   return parts
-    .filter(part => typeof part === 'string' && part !== '')
-    .map(part => String(part).replace(/\.?$/, '.'))
+    .flatMap(part => (part ? part.replace(/\.?$/, '.') : []))
     .join(' ');
 }
 
@@ -68,6 +67,14 @@ export function describeSituation(i18n: I18n, place: Place): string {
     describeIndoorLocation(i18n, place),
     place.isInRoadMedian && i18n.t('place:roadMedian'),
   ]);
+}
+
+/** Returns "Bus stop" for a bus stop, which is named after a place beside it, and '' for any other place. */
+export function describeAmbiguousCategory(
+  i18n: I18n,
+  {category}: Place,
+): string {
+  return category === 'bus_stop' ? i18n.t('category.bus_stop') : '';
 }
 
 export function describeStepAccess(i18n: I18n, {stepFree}: Entrance): string {

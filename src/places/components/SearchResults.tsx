@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {type Place, findServiceArea} from '@gilnoon/domain';
 
-import {joinPhrases} from '../describePlace';
+import {describeAmbiguousCategory, joinPhrases} from '../describePlace';
 import {hasPositionAtom} from '../listOrigin';
 import type {PlaceSearch} from '../usePlaceSearch';
 import {PlaceRow} from './PlaceRow';
@@ -22,16 +22,15 @@ export function SearchResults({
   search,
   onSelect,
 }: SearchResultsProps): ReactElement {
-  const {t} = useTranslation(['common', 'place']);
+  const {t, i18n} = useTranslation('place');
   const hasPosition = useAtomValue(hasPositionAtom);
 
   function getNote(place: Place): string {
     return joinPhrases([
-      // Bus stops are named after the places beside them.
-      place.category === 'bus_stop' && t('category.bus_stop'),
+      describeAmbiguousCategory(i18n, place),
       // Without a distance, only the address tells two branches apart.
       !hasPosition && place.address,
-      !findServiceArea(place) && t('place:outsideServiceAreas'),
+      !findServiceArea(place) && t('outsideServiceAreas'),
     ]);
   }
 

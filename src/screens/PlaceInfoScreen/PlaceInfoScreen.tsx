@@ -53,6 +53,7 @@ export function PlaceInfoScreen({
                 variant="secondary"
                 icon={Flag}
                 label={t('startHere')}
+                className="px-1.5"
                 onPress={() =>
                   navigation.navigate('RouteSetup', {start: place})
                 }

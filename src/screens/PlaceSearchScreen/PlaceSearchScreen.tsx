@@ -21,7 +21,9 @@ export function PlaceSearchScreen(): ReactElement {
   return (
     <ScreenFrame>
       <ScrollLayout>
-        <ScreenHeading>{t('common:tabs.Search')}</ScreenHeading>
+        <ScreenHeading className="pt-2">
+          {t('common:tabs.Search')}
+        </ScreenHeading>
         <SearchField onChangeText={setText} />
         {search.status === 'idle' ? (
           <MessageView

@@ -34,7 +34,7 @@ export function SavedScreen(): ReactElement {
         )}
         headerElement={
           <View className="gap-3 px-4 pb-1 pt-2">
-            <ScreenHeading>{t('tabs.Saved')}</ScreenHeading>
+            <ScreenHeading className="pt-2">{t('tabs.Saved')}</ScreenHeading>
             <WriteFailure message={failureMessage} />
             {savedPlaces.length > 0 && <SensorStatus />}
           </View>

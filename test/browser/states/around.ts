@@ -107,7 +107,7 @@ export default {
     async arrange(phone) {
       await phone.startGuidance('Gangnam Library');
       await phone.walkRoute();
-      await phone.advanceTime(20_000);
+      await phone.press(phone.t('guidance:controls.done'));
       await phone.waitForText(phone.t('around:arrival.heading'));
     },
   },

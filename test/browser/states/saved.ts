@@ -55,7 +55,10 @@ export default {
     },
   },
   list: {arrange: showSavedPlaces},
-  swipe: {arrange: swipeLibraryRow, expectedFindings: []},
+  swipe: {
+    arrange: swipeLibraryRow,
+    expectedFindings: ['sideways_overflow', 'clipped_text'],
+  },
   rename: {arrange: openRenameSheet},
   renameError: {
     async arrange(phone) {

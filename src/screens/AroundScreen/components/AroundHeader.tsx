@@ -23,7 +23,9 @@ export function AroundHeader(): ReactElement {
           'gap-2',
           !isLargeText && 'flex-row flex-wrap items-center justify-between',
         )}>
-        <ScreenHeading>{t('common:tabs.Around')}</ScreenHeading>
+        <ScreenHeading className={isLargeText ? 'pt-2' : undefined}>
+          {t('common:tabs.Around')}
+        </ScreenHeading>
         <Button
           variant="pill"
           icon={Volume2}

@@ -24,9 +24,10 @@ export function NearbyFacilities(): ReactElement {
   const facilities = useFacilities(category);
   const requestSummary = useFacilityAnnouncements(facilities);
   const openPlace = useOpenPlace();
-  const CategoryPicker = useTextScale().isLargeText
-    ? CategoryMenu
-    : CategoryChips;
+  const {isLargeText, isStacked} = useTextScale();
+  const CategoryPicker = isLargeText ? CategoryMenu : CategoryChips;
+  // From 200% text the map follows the category button, which it would push off the screen.
+  const map = <SurroundingsMap places={facilities.places} />;
 
   function selectCategory(newCategory: FacilityCategory): void {
     setCategory(newCategory);
@@ -51,11 +52,12 @@ export function NearbyFacilities(): ReactElement {
           {facilities.status !== 'locating' && (
             <>
               <ServiceAreaBanner />
-              <SurroundingsMap places={facilities.places} />
+              {!isStacked && map}
               <CategoryPicker
                 selectedCategory={category}
                 onSelect={selectCategory}
               />
+              {isStacked && map}
               <SensorStatus />
             </>
           )}

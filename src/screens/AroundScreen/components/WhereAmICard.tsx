@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/AppText';
 import {StatusLine} from '@/components/StatusLine';
 import {PlaceRow} from '@/places/components/PlaceRow';
+import {describeAmbiguousCategory} from '@/places/describePlace';
 import {useOpenPlace} from '@/places/useOpenPlace';
 
 import type {WhereAmI} from '../hooks/useWhereAmI';
@@ -20,7 +21,7 @@ export function WhereAmICard({
   answer,
   onDismiss,
 }: WhereAmICardProps): ReactElement {
-  const {t} = useTranslation('around');
+  const {t, i18n} = useTranslation('around');
   const openPlace = useOpenPlace();
 
   function renderHeading(): ReactElement {
@@ -54,6 +55,7 @@ export function WhereAmICard({
       {answer !== 'failed' && answer.landmark && (
         <PlaceRow
           place={answer.landmark}
+          note={describeAmbiguousCategory(i18n, answer.landmark)}
           onPress={openPlace}
           className="mt-1 border-b-0 border-t"
         />

@@ -8,7 +8,11 @@ import {
   locationFixAtom,
 } from '@/atoms/position';
 import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
-import {joinPhrases, joinSentences} from '@/places/describePlace';
+import {
+  describeAmbiguousCategory,
+  joinPhrases,
+  joinSentences,
+} from '@/places/describePlace';
 import {type Whereabouts, findWhereabouts} from '@/places/findWhereabouts';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useAppRuntime} from '@/runtime/AppRuntimeContext';
@@ -24,7 +28,7 @@ export interface WhereAmI {
 }
 
 export function useWhereAmI(): WhereAmI {
-  const {t} = useTranslation(['around', 'place']);
+  const {t, i18n} = useTranslation(['around', 'place']);
   const {services, repositories, store} = useAppRuntime();
   const announce = useAnnounceIfVisible();
   const describeDirection = useLiveDescription();
@@ -57,7 +61,12 @@ export function useWhereAmI(): WhereAmI {
           t('whereAmI.street', {street: street.name}),
           describeDirection(street),
         ]),
-      landmark && joinPhrases([landmark.name, describeDirection(landmark)]),
+      landmark &&
+        joinPhrases([
+          landmark.name,
+          describeAmbiguousCategory(i18n, landmark),
+          describeDirection(landmark),
+        ]),
       !street && !landmark && t('whereAmI.nothing'),
       store.get(headingDegAtom) === null && t('place:headingUnavailable'),
     ]);

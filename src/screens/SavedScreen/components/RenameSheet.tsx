@@ -110,7 +110,7 @@ export function RenameSheet({
             onPress={() => requestClose() && openPlace(savedPlace.place)}
           />
           <Button
-            variant="secondary"
+            variant="danger"
             icon={Trash}
             label={t('delete')}
             confirmation={null}

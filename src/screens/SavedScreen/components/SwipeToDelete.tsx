@@ -20,14 +20,17 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactElement {
   const {t} = useTranslation('saved');
-  const [isOpen, setIsOpen] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={() => (
-        <View aria-hidden={!isOpen} className="min-w-[72px]">
+        <View
+          aria-hidden={!isRevealed}
+          className="min-w-[72px]"
+          style={{opacity: isRevealed ? 1 : 0}}>
           <AccessiblePressable
             label={t('deleteNamed', {name})}
             confirmation={null}
