@@ -1,6 +1,7 @@
-import {concurrently} from 'concurrently';
+import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
+import path from 'node:path';
 import {setTimeout} from 'node:timers/promises';
 
 import {UserError} from '../server/src/UserError';
@@ -29,19 +30,17 @@ async function waitForMetro(): Promise<void> {
   }
 }
 
-/** Runs Metro until this process gets SIGINT, SIGTERM or SIGHUP, which ends Metro's whole process tree. */
+/** Runs Metro for the life of this process, and rejects if it exits earlier. */
 export async function runMetro(
   configPath: string,
   onReady: () => void,
-): Promise<void> {
-  const {result} = concurrently([
-    {
-      name: 'metro',
-      command: `react-native start --no-interactive --port ${METRO_PORT} --config ${configPath}`,
-    },
-  ]);
+): Promise<never> {
+  const metro = fork(
+    path.join(__dirname, 'metroProcess.js'),
+    ['start', '--no-interactive', '--port', METRO_PORT, '--config', configPath],
+    {execArgv: []},
+  );
   waitForMetro().then(onReady);
-  await result.catch(() => {
-    throw new UserError('Metro exited.');
-  });
+  const [exitCode, signal] = await once(metro, 'exit');
+  throw new UserError(`Metro exited with ${signal ?? `code ${exitCode}`}.`);
 }

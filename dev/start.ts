@@ -52,5 +52,4 @@ runCommand(async () => {
         `\nServer:  ${serverLine}\nMetro:   ${METRO_URL}\nPreview: ${previewUrl}\n`,
       ),
   );
-  process.exit();
 });
