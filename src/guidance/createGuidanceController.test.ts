@@ -103,6 +103,28 @@ test('the background service outlasts the arrival message', async () => {
   expect(walk.backgroundSession.isRunning()).toBe(true);
 });
 
+test('a service that finishes starting after End is stopped', async () => {
+  const app = await launchGuidance();
+  const {start} = app.backgroundSession;
+  jest
+    .spyOn(app.backgroundSession, 'start')
+    .mockImplementation(async (...parameters) => {
+      await new Promise(resolve => setTimeout(resolve, 500));
+      return start(...parameters);
+    });
+  app.controller.start(PLAN);
+  app.controller.end();
+  await advanceSeconds(1);
+  expect(app.backgroundSession.isRunning()).toBe(false);
+});
+
+test('guidance continues after the clock is set back', async () => {
+  const walk = await startTestWalk(PLAN);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await walk.walkTo(55);
+  expect(walk.getSpeech(/^Crosswalk/)).toHaveLength(2);
+});
+
 test('starting again replaces the running guidance', async () => {
   const walk = await startTestWalk(PLAN);
   walk.controller.start(PLAN);

@@ -2,6 +2,7 @@ import {
   arrivalMessageAtom,
   guidanceViewAtom,
   isArrivalSpeakingAtom,
+  isGuidanceRunningAtom,
   resumablePlanAtom,
 } from '@/atoms/guidance';
 import {locationAccessAtom, locationFixAtom} from '@/atoms/position';
@@ -49,8 +50,8 @@ export function createGuidanceController(
       {plan, offsetM},
       {onTransition: publishTransition, onArrivalSpoken: stopBackground},
     );
-    startBackground(session);
     session.dispatch({type: 'start', fix: store.get(locationFixAtom)});
+    startBackground(session);
   }
 
   async function startBackground(owner: GuidanceSession): Promise<void> {
@@ -66,11 +67,10 @@ export function createGuidanceController(
         },
         repeat,
       ));
-    if (
-      !isStarted &&
-      session === owner &&
-      store.get(guidanceViewAtom) !== null
-    ) {
+    if (!store.get(isGuidanceRunningAtom)) {
+      // Guidance ended while the service was starting.
+      stopBackground();
+    } else if (!isStarted && session === owner) {
       isBackgroundRefused = true;
       owner.dispatch({type: 'tick'});
       speechQueue.announce(i18n.t('speech:notice.backgroundRefused'));

@@ -20,6 +20,7 @@ const UTTERANCE_KINDS: Record<GuidanceMessage['type'], UtteranceKind> = {
   arrival: 'arrival',
   near_destination: 'arrival',
   route: 'route',
+  road: 'route',
   next_instruction: 'instruction',
   current_instruction: 'instruction',
   repeat: 'instruction',
@@ -72,14 +73,21 @@ export function createGuidanceVoice({
 
   function createUtterance(message: GuidanceMessage): Utterance {
     const {route} = getState();
+    let nextMessage = message;
     const utterance: Utterance = {
       kind: UTTERANCE_KINDS[message.type],
       subject: getSubject(message),
-      // A message about the previous route is out of date.
-      compose: () =>
-        getState().route === route
-          ? composeMessage(i18n, getState(), message)
-          : null,
+      compose() {
+        const current = nextMessage;
+        // After an interruption, only the road of an introduction is still news.
+        if (message.type === 'route') {
+          nextMessage = {type: 'road'};
+        }
+        // A message about the previous route is out of date.
+        return getState().route === route
+          ? composeMessage(i18n, getState(), current)
+          : null;
+      },
       onEnd(outcome) {
         if (outcome === 'refused') {
           cancelRetry ??= clock.setTimeout(() => {

@@ -62,6 +62,33 @@ describe('instructions', () => {
     ]);
   });
 
+  test('a start at a corner gives the new leg and no turn', async () => {
+    const walk = await startTestWalk(CORNER, {
+      position: getPosition(0, 49),
+      headingDeg: null,
+    });
+    expect(walk.getSpeech(/turn (left|right)/i)).toEqual([]);
+    expect(walk.getSpeech()[0]).toMatch(
+      /Continue 100 meters, then the destination\.$/,
+    );
+  });
+
+  test('an interrupted introduction is not read again, except for its road', async () => {
+    const walk = await startTestWalk(CORNER);
+    walk.controller.start(
+      createTestPlan([
+        [NORTH, 32],
+        [NORTH, 100, createCrosswalk()],
+      ]),
+    );
+    walk.log.clear();
+    await walk.walkTo(15);
+    expect(walk.getSpeech()).toEqual([
+      expect.stringMatching(/^Crosswalk/),
+      'Follow Maple Road with traffic on your left.',
+    ]);
+  });
+
   test('walking the wrong way is said even without a heading', async () => {
     const walk = await startTestWalk(STRAIGHT, {headingDeg: null});
     await walk.walkTo(62, {speedMps: 0.8});

@@ -125,6 +125,22 @@ describe('hazard calls', () => {
     ]);
   });
 
+  test('a 30 m call just before a turn is brief, and the signal moves to the 10 m call', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [EAST, 26],
+        [EAST, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkTo(80);
+    expect(walk.getSpeech(/^(Crosswalk|Turn)/)).toEqual([
+      'Crosswalk in 30 meters.',
+      "Turn right, 3 o'clock.",
+      "Crosswalk at 12 o'clock, 10 meters. Signal unknown. 20 meters long.",
+    ]);
+  });
+
   test('hazards close together share a sentence', async () => {
     const walk = await startTestWalk(
       createTestPlan([

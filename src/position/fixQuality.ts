@@ -7,6 +7,6 @@ export const FIX_TIMEOUT_MS = 10_000;
 export function isFixUsable(fix: LocationFix, nowMs: number): boolean {
   return (
     fix.accuracyM <= MAX_FIX_ACCURACY_M &&
-    nowMs - fix.timestampMs < FIX_TIMEOUT_MS
+    Math.abs(nowMs - fix.timestampMs) < FIX_TIMEOUT_MS
   );
 }

@@ -8,8 +8,12 @@ import {estimateUtteranceMs} from './utteranceDuration';
 const WATCHDOG_FACTOR = 2;
 const WATCHDOG_MARGIN_MS = 2000;
 
+const HEARD_RATIO = 0.8;
+
 interface Playback {
   utterance: Utterance;
+  /** From this time on, the utterance counts as heard if it is interrupted. */
+  heardAtMs: number;
   deadlineMs: number;
   cancelWatchdog: Unsubscribe;
 }
@@ -43,10 +47,11 @@ export function createUtterancePlayer({
 
   function play(utterance: Utterance, text: string): void {
     const rate = getRate();
-    const timeoutMs =
-      estimateUtteranceMs(text, rate) * WATCHDOG_FACTOR + WATCHDOG_MARGIN_MS;
+    const durationMs = estimateUtteranceMs(text, rate);
+    const timeoutMs = durationMs * WATCHDOG_FACTOR + WATCHDOG_MARGIN_MS;
     const started: Playback = {
       utterance,
+      heardAtMs: clock.now() + durationMs * HEARD_RATIO,
       deadlineMs: clock.now() + timeoutMs,
       cancelWatchdog: clock.setTimeout(() => abandon(started), timeoutMs),
     };
@@ -97,12 +102,13 @@ export function createUtterancePlayer({
     ];
   }
 
-  /** An interrupted priority 2 utterance is composed again after the alert, unless a newer one replaces it. */
+  /** An interrupted priority 2 utterance is composed again after the alert, unless it was nearly over or a newer one replaces it. */
   function yieldToAlert(current: Playback): void {
     const {utterance} = current;
     interrupt(current);
     const isReplaced = pending.some(other => hasSameTopic(other, utterance));
-    if (utterance.kind !== 'progress' && !isReplaced) {
+    const isHeard = clock.now() >= current.heardAtMs;
+    if (utterance.kind !== 'progress' && !isReplaced && !isHeard) {
       pending = [utterance, ...pending];
     }
   }

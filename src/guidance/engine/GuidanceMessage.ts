@@ -7,8 +7,10 @@ export type HazardMarkM = 30 | 10;
 export interface HazardCall {
   step: Step;
   markM: HazardMarkM;
-  /** True if the hazard has not been called before, which includes a 10 m call after a skipped 30 m mark. */
-  isFirst: boolean;
+  /** True for the one call that tells of signals or handrails. */
+  hasProperties: boolean;
+  /** True for a 30 m call that must not delay the "turn now" after it. */
+  isBrief: boolean;
 }
 
 export type RouteIntroduction = 'started' | 'continued' | 'rerouted';
@@ -19,6 +21,8 @@ export type GuidanceMessage =
   | {type: 'turn'; step: Step}
   | {type: 'side_street'; step: Step}
   /** Names the road and the side of traffic. */
+  | {type: 'road'}
+  /** Introduces a route, with its road. */
   | {type: 'route'; introduction: RouteIntroduction; hasInstruction: boolean}
   /** The instruction toward a new target. */
   | {type: 'next_instruction'}

@@ -14,6 +14,7 @@ const MIN_BACKWARD_FIX_COUNT = 5;
 
 interface CalledHazard {
   markM: HazardMarkM;
+  isDescribed: boolean;
   /** The odometer reading at which the walker should reach the hazard. */
   expectedOdometerM: number;
 }

@@ -10,10 +10,14 @@ import {
 import {getCurrentCrosswalk} from './curb';
 import {HAZARD_MARKS_M, MARK_TOLERANCE_M} from './hazards';
 import {getTurnPointer} from './instruction';
-import {CORNER_RADIUS_M, isTurnAhead} from './turns';
+import {
+  CORNER_RADIUS_M,
+  MESSAGE_LENGTH_M,
+  SHORT_LEG_M,
+  getCurrentTurn,
+  isTurnAhead,
+} from './turns';
 
-/** Walked during one message. With a call due sooner, the message would be cut off. */
-const MESSAGE_LENGTH_M = 5;
 const WRONG_WAY_INTERVAL_M = 15;
 
 /** Messages that tell the walker where to go. */
@@ -80,19 +84,23 @@ export function announceProgress(transition: Transition): Transition {
   return message === null ? recorded : addMessage(recorded, message);
 }
 
-/** A hazard or turn call does not name the next target, unless the walker has already turned. */
+/** A hazard or turn call does not name the next target, unless the leg is short or the walker has already turned. */
 function getAnnouncedTargetIndex(transition: Transition): number {
   const {state} = transition;
-  const {route, instruction} = state;
+  const {route} = state;
   if (hasMessage(transition, ['turn'])) {
     const turn = route.steps[state.calledTurnIndex];
-    return isTurnAhead(turn, getTurnPointer(state, turn).hour)
+    const {hour, distanceM} = getTurnPointer(state, turn);
+    return isTurnAhead(turn, hour) && distanceM > SHORT_LEG_M
       ? state.announcedTargetIndex
       : getNextTarget(route, turn.offsetM).index;
   }
-  return instruction.kind === 'turn' || hasMessage(transition, ['hazard'])
+  return hasMessage(transition, ['hazard'])
     ? state.announcedTargetIndex
-    : getNextTarget(route, state.offsetM).index;
+    : getNextTarget(
+        route,
+        Math.max(state.offsetM, getCurrentTurn(state)?.offsetM ?? 0),
+      ).index;
 }
 
 function getDueMessage(state: GuidanceState): GuidanceMessage | null {
@@ -124,6 +132,7 @@ function getDueMessage(state: GuidanceState): GuidanceMessage | null {
     : null;
 }
 
+/** A message that starts just before a call would be cut off. */
 function isCallImminent({
   route,
   offsetM,

@@ -9,6 +9,7 @@ import {
   createSpeech,
   createVibration,
 } from './Transition';
+import {isTurnImminent} from './turns';
 
 /** Nearest first. */
 export const HAZARD_MARKS_M: HazardMarkM[] = [10, 30];
@@ -50,16 +51,22 @@ export function callHazards(transition: Transition): Transition {
   const calls = getUpcomingHazards(state).flatMap((step): HazardCall[] => {
     const markM = isWithinMark(state, step, 10) ? 10 : 30;
     const called = state.calledHazards[step.index];
-    const isFirst = called === undefined;
-    return isFirst || markM < called.markM ? [{step, markM, isFirst}] : [];
+    if (called !== undefined && called.markM <= markM) {
+      return [];
+    }
+    const isBrief = markM === 30 && isTurnImminent(state);
+    return [
+      {step, markM, isBrief, hasProperties: !isBrief && !called?.isDescribed},
+    ];
   });
   if (calls.length === 0) {
     return transition;
   }
   const calledHazards = {...state.calledHazards};
-  for (const {step, markM} of calls) {
+  for (const {step, markM, isBrief} of calls) {
     calledHazards[step.index] = {
       markM,
+      isDescribed: !isBrief,
       expectedOdometerM: state.motion.odometerM + step.offsetM - state.offsetM,
     };
   }

@@ -14,7 +14,7 @@ import {getCurrentCrosswalk} from './curb';
 import {getCurrentTurn} from './turns';
 
 /** The course comes and goes at about 1 m/s. A shorter return does not end the loss. */
-const HEADING_RECOVERY_MS = 30_000;
+const HEADING_RECOVERY_MS = 60_000;
 const ALIGNED_DEG = 15;
 const ALIGNMENT_RANGE_M = 20;
 /** A new pattern replaces the playing one, and the longest turn or hazard pattern lasts about this long. */

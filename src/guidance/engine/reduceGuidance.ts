@@ -1,5 +1,6 @@
 import {match} from 'ts-pattern';
 
+import {isFixUsable} from '@/position/fixQuality';
 import type {LocationFix} from '@/services/sensors';
 
 import type {GuidanceEvent} from './GuidanceEvent';
@@ -117,9 +118,12 @@ function applyEvent(transition: Transition, event: GuidanceEvent): Transition {
 }
 
 function applyFix(transition: Transition, fix: LocationFix): Transition {
-  const previousFix = transition.state.fix;
+  const {fix: previousFix, conditions} = transition.state;
+  // After the phone's clock has been set back, the previous fix is no longer usable and orders nothing.
   const isOutOfOrder =
-    previousFix !== null && fix.timestampMs < previousFix.timestampMs;
+    previousFix !== null &&
+    isFixUsable(previousFix, conditions.nowMs) &&
+    fix.timestampMs < previousFix.timestampMs;
   return isOutOfOrder
     ? transition
     : detectDeviation(acceptFix(transition, fix));

@@ -12,6 +12,10 @@ import {getCurrentCrosswalk} from './curb';
 
 /** People turn as soon as they hear it, so an earlier "turn now" sends them into the road. */
 export const CORNER_RADIUS_M = 3;
+/** The distance walked during one message. */
+export const MESSAGE_LENGTH_M = 5;
+/** A leg this short leaves no time for an instruction of its own, so the turn announces what ends it. */
+export const SHORT_LEG_M = 12;
 /** A turn is still called when the match has jumped past the corner by up to this distance. */
 const LATE_TURN_M = 10;
 /** A walker who has gone back this far before a called turn hears it again. */
@@ -65,9 +69,26 @@ export function limitToNextTurn(state: GuidanceState, offsetM: number): number {
     : offsetM;
 }
 
+/** True if a "turn now" falls due before a whole hazard call would end. */
+export function isTurnImminent(state: GuidanceState): boolean {
+  return (
+    getCurrentCrosswalk(state) === null &&
+    state.route.turns.some(
+      ({index, offsetM}) =>
+        index > state.calledTurnIndex &&
+        offsetM >= state.offsetM &&
+        offsetM - state.offsetM <= CORNER_RADIUS_M + MESSAGE_LENGTH_M,
+    )
+  );
+}
+
 export function callTurn(transition: Transition): Transition {
   const {state} = transition;
-  if (!isDirecting(state) || getCurrentCrosswalk(state) !== null) {
+  if (
+    !isDirecting(state) ||
+    state.nearDestination !== null ||
+    getCurrentCrosswalk(state) !== null
+  ) {
     return transition;
   }
   const calledTurn: Step | undefined = state.route.steps[state.calledTurnIndex];
@@ -91,6 +112,10 @@ export function callTurn(transition: Transition): Transition {
   );
   if (step === undefined) {
     return transition;
+  }
+  // Left and right refer to the previous leg, which a walker who is just starting has not walked.
+  if (state.dueBriefing !== null && state.dueBriefing !== 'instruction') {
+    return applyChanges(transition, {calledTurnIndex: step.index});
   }
   return applyChanges(
     transition,

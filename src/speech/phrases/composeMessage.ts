@@ -26,6 +26,7 @@ import {
 } from './instructionPhrases';
 import {joinSentences} from './joinSentences';
 import {
+  composeFirstLeg,
   composePathChange,
   composeProgress,
   composeRoad,
@@ -76,6 +77,7 @@ function isCurrent(state: GuidanceState, message: GuidanceMessage): boolean {
       () => routeState === 'offRoute',
     )
     .with({type: 'destination_direction'}, () => isTracking(state))
+    .with({type: 'road'}, () => isOnPath(state) && isAwayFromCurb)
     .with({type: 'location_uncertain'}, () => state.isLocationUncertain)
     .with({type: 'location_recovered'}, () => !state.isLocationUncertain)
     .with(
@@ -107,6 +109,7 @@ function getText(
     .with({type: 'side_street'}, ({step}) =>
       composeSideStreet(i18n, state, step),
     )
+    .with({type: 'road'}, () => composeRoad(i18n, state))
     .with({type: 'route'}, route => composeIntroduction(i18n, state, route))
     .with({type: 'next_instruction'}, () =>
       joinSentences(
@@ -179,11 +182,13 @@ function composeIntroduction(
     i18n.t(`speech:route.${introduction}`),
     isOnPath(state) && composeRoad(i18n, state),
   );
-  // At a corner, the turn has been called on its own.
-  if (!hasInstruction || instruction.kind === 'turn') {
+  if (!hasInstruction) {
     return opening;
   }
-  const action = composeInstruction(i18n, state);
+  const action =
+    instruction.kind === 'turn'
+      ? composeFirstLeg(i18n, state)
+      : composeInstruction(i18n, state);
   return introduction === 'rerouted' &&
     instruction.kind === 'walk' &&
     instruction.distanceM <= URGENT_TURN_M

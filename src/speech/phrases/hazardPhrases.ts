@@ -5,20 +5,16 @@ import {type GuidanceState, isDirecting} from '@/guidance/engine/GuidanceState';
 import {getCurrentCrosswalk} from '@/guidance/engine/curb';
 import {isHazardPassed} from '@/guidance/engine/hazards';
 import {getHazardInstruction} from '@/guidance/engine/instruction';
-import {CORNER_RADIUS_M} from '@/guidance/engine/turns';
-import {getHazardEndM, getNextTarget} from '@/guidance/route/guidedRoute';
-import type {Crossing, Stairs, Step} from '@gilnoon/domain';
+import type {Step} from '@gilnoon/domain';
 
 import {
   formatSpokenDistance,
   formatSpokenHour,
   formatSpokenPointer,
 } from '../spokenUnits';
+import {composeExtent, composeProperties} from './hazardDetails';
 import {joinSentences} from './joinSentences';
-import {getBend, getHazardName, getTargetName} from './stepNames';
-
-/** What follows a hazard within this distance is named in the hazard's 10 m call. */
-const FOLLOWING_STEP_M = 10;
+import {getBend, getHazardName} from './stepNames';
 
 /** A crossing is described and never commanded: no phrase here is an imperative to cross or to turn. */
 export function composeHazardCalls(
@@ -29,13 +25,15 @@ export function composeHazardCalls(
   return joinSentences(
     ...calls
       .filter(({step}) => !isHazardPassed(state, step))
-      .map(({step, markM, isFirst}) =>
+      .map(({step, markM, hasProperties, isBrief}) =>
         joinSentences(
-          composeHazardPosition(i18n, state, step),
-          isFirst && composeProperties(i18n, step),
+          isBrief
+            ? composeBriefCall(i18n, state, step)
+            : composeHazardPosition(i18n, state, step),
+          hasProperties && composeProperties(i18n, step),
           markM === 10 && composeExtent(i18n, state, step),
           markM === 10 &&
-            !isFirst &&
+            !hasProperties &&
             step.crossing?.kind === 'unmarked' &&
             i18n.t('speech:detail.traffic'),
         ),
@@ -50,7 +48,9 @@ export function composeHazardInFull(
   step: Step,
 ): string {
   return joinSentences(
-    composeHazardCalls(i18n, state, [{step, markM: 10, isFirst: true}]),
+    composeHazardCalls(i18n, state, [
+      {step, markM: 10, hasProperties: true, isBrief: false},
+    ]),
     step.crossing?.hasTactilePaving === true &&
       i18n.t('speech:detail.tactilePaving'),
   );
@@ -126,6 +126,17 @@ export function composeHazardPosition(
       });
 }
 
+function composeBriefCall(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): string {
+  return i18n.t('speech:hazard.brief', {
+    hazard: getHazardName(i18n, step),
+    distance: formatSpokenDistance(i18n, step.offsetM - state.leadingOffsetM),
+  });
+}
+
 /** Returns the hazard, or else the turn, that the walker reaches before `step`. */
 function getEarlierStep(state: GuidanceState, step: Step): Step | null {
   const crosswalk = getCurrentCrosswalk(state);
@@ -141,81 +152,4 @@ function getEarlierStep(state: GuidanceState, step: Step): Step | null {
     earlierSteps[0] ??
     null
   );
-}
-
-/** The first call says what kind of crossing or stairs it is. */
-function composeProperties(i18n: I18n, step: Step): string | null {
-  if (step.hazard === 'crosswalk') {
-    return i18n.t(`speech:detail.${getSignalKey(step.crossing)}`);
-  }
-  return step.stairs && composeHandrail(i18n, step.stairs);
-}
-
-function getSignalKey(
-  crossing: Crossing | null,
-):
-  | 'audibleSignal'
-  | 'silentSignal'
-  | 'signal'
-  | 'noSignal'
-  | 'signalUnknown'
-  | 'traffic' {
-  if (crossing?.hasAudibleSignal) {
-    return 'audibleSignal';
-  }
-  if (crossing?.hasSignal) {
-    return crossing.hasAudibleSignal === false ? 'silentSignal' : 'signal';
-  }
-  if (crossing?.kind === 'unmarked') {
-    return 'traffic';
-  }
-  return crossing?.hasSignal === false ? 'noSignal' : 'signalUnknown';
-}
-
-function composeHandrail(i18n: I18n, {hasHandrail}: Stairs): string | null {
-  return hasHandrail === null
-    ? null
-    : i18n.t(`speech:detail.${hasHandrail ? 'handrail' : 'noHandrail'}`);
-}
-
-/** The 10 m call gives the length and previews what follows, because the walker's ears stay free at the curb. */
-function composeExtent(i18n: I18n, state: GuidanceState, step: Step): string {
-  const {crossing, stairs} = step;
-  const stepCount = stairs?.stepCount ?? null;
-  return joinSentences(
-    crossing !== null &&
-      i18n.t(
-        `speech:detail.${crossing.endsOnIsland ? 'lengthToIsland' : 'length'}`,
-        {distance: formatSpokenDistance(i18n, crossing.lengthM)},
-      ),
-    stepCount !== null && i18n.t('speech:detail.stepCount', {count: stepCount}),
-    composeFollowingStep(i18n, state, step),
-  );
-}
-
-function composeFollowingStep(
-  i18n: I18n,
-  {route}: GuidanceState,
-  step: Step,
-): string | null {
-  const next = getNextTarget(route, step.offsetM);
-  const gapM = next.offsetM - getHazardEndM(step);
-  if (gapM > FOLLOWING_STEP_M || next === route.pathEnd) {
-    return null;
-  }
-  if (next.hazard !== 'none') {
-    return i18n.t('speech:detail.nextHazard', {
-      next: getTargetName(i18n, route, next),
-    });
-  }
-  const bend = getBend(next);
-  return step.hazard === 'crosswalk' && bend !== null
-    ? i18n.t(
-        `speech:detail.${gapM <= CORNER_RADIUS_M ? 'farSideTurn' : 'laterTurn'}`,
-        {
-          bend: i18n.t(`speech:bend.${bend}`),
-          distance: formatSpokenDistance(i18n, gapM),
-        },
-      )
-    : null;
 }

@@ -6,7 +6,11 @@ import {
   getTurnPointer,
   getWalkInstruction,
 } from '@/guidance/engine/instruction';
-import {isTurnAhead} from '@/guidance/engine/turns';
+import {
+  SHORT_LEG_M,
+  getCurrentTurn,
+  isTurnAhead,
+} from '@/guidance/engine/turns';
 import {
   getDirectedStartM,
   getHazardEndM,
@@ -24,9 +28,6 @@ import {
 import {joinSentences} from './joinSentences';
 import {getBend, getHazardName, getTargetName} from './stepNames';
 
-/** A leg this short leaves no time for an instruction of its own, so the turn announces what ends it. */
-const SHORT_LEG_M = 12;
-
 /** Farther from its target, a progress message leaves out what comes next. */
 const PREVIEW_DISTANCE_M = 60;
 
@@ -34,6 +35,19 @@ const PREVIEW_DISTANCE_M = 60;
 export function composeWalk(i18n: I18n, state: GuidanceState): string {
   const instruction = getWalkInstruction(state);
   return composeLeg(i18n, state, instruction, instruction.nextStep);
+}
+
+/** Like `composeWalk`, but at a corner it points along the new leg without naming the turn. */
+export function composeFirstLeg(i18n: I18n, state: GuidanceState): string {
+  const turn = getCurrentTurn(state);
+  return turn === null
+    ? composeWalk(i18n, state)
+    : composeLeg(
+        i18n,
+        state,
+        getTurnPointer(state, turn),
+        getNextTarget(state.route, turn.offsetM),
+      );
 }
 
 /** Returns "12 o'clock, 250 meters." */
@@ -98,7 +112,7 @@ export function composeRoad(i18n: I18n, state: GuidanceState): string {
       getDirectedStartM(route) === 0 &&
       i18n.t('speech:route.unmappedStart'),
     composeStreet(i18n, leg, isLater ? 'laterStreet' : 'street'),
-    composePathWarning(i18n, leg),
+    !isLater && composePathWarning(i18n, leg),
   );
 }
 
@@ -110,7 +124,7 @@ export function composePathChange(
 ): string | null {
   const previousLeg: Step | undefined = route.steps[leg.index - 1];
   return previousLeg?.pathKind === leg.pathKind ||
-    previousLeg?.pathKind === 'approach'
+    leg.offsetM <= getDirectedStartM(route)
     ? null
     : composePathWarning(i18n, leg);
 }

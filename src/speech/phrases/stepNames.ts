@@ -47,7 +47,16 @@ export function getTargetName(
   route: GuidedRoute,
   step: Step,
 ): string {
-  const name =
-    step === route.pathEnd ? null : (getHazardKind(step) ?? getBend(step));
-  return i18n.t(`speech:next.${name ?? 'destination'}`);
+  if (step === route.pathEnd) {
+    return i18n.t('speech:next.destination');
+  }
+  const bend = getBend(step);
+  const kind = getHazardKind(step);
+  // A side street is a target only where the route turns across it, and a crossing is never commanded.
+  if (kind === 'side_street') {
+    return i18n.t('speech:next.bend', {
+      bend: bend && i18n.t(`speech:bend.${bend}`),
+    });
+  }
+  return i18n.t(`speech:next.${kind ?? bend ?? 'destination'}`);
 }
