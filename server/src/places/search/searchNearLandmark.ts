@@ -21,6 +21,10 @@ const MAX_LANDMARK_DISTANCE_M = 1500;
 /** A branch (강남점) or a neighborhood (역삼동) is named like its station. */
 const AREA_SUFFIX = /(?<=..)(지?점|동)$/;
 
+/** In "서울 스타벅스", 서울 is the city, not Seoul Station. */
+const CITY_NAME =
+  /^(서울|부산|대구|인천|광주|대전|울산|수원|seoul|busan|daejeon)$/;
+
 /** Answers "강남역 화장실" and "스타벅스 홍대" with the ranked matches around the landmark. */
 export async function searchNearLandmark(
   pool: Pool,
@@ -89,6 +93,9 @@ function splitAtLandmark({
 }
 
 function getLandmarkKeys(key: string): string[] {
+  if (CITY_NAME.test(key)) {
+    return [key];
+  }
   const stems = new Set([key, key.replace(AREA_SUFFIX, '')]);
   return [...stems].flatMap(stem =>
     ['', ...STATION_SUFFIXES].map(suffix => stem + suffix),
