@@ -45,6 +45,7 @@ export interface GraphEdge {
   /** For travel from `sourceNode` to `targetNode`, as is `stairs.direction`. */
   roadSide: Side | null;
   stairs: Stairs | null;
+  /** Edges of one OSM way share it. */
   wayId: string | null;
   crossing: GraphCrossing | null;
   points: Point[];
@@ -65,11 +66,20 @@ export interface Obstacle {
 
 export interface Graph {
   edges: GraphEdge[];
-  /** Node ids are 0 to `nodeCount` - 1. */
-  nodeCount: number;
+
   /** Only the nodes that have an attribute. */
   nodes: Map<number, GraphNode>;
   obstacles: Obstacle[];
+}
+
+export type EdgeEnds = Pick<GraphEdge, 'sourceNode' | 'targetNode'>;
+
+/** Node ids are dense and begin at 0, so they index arrays of this length. */
+export function getNodeCount(edges: EdgeEnds[]): number {
+  return edges.reduce(
+    (count, edge) => Math.max(count, edge.sourceNode + 1, edge.targetNode + 1),
+    0,
+  );
 }
 
 export function isStreet({kind}: GraphEdge): boolean {

@@ -1,4 +1,7 @@
+import {getAngleDifferenceDeg} from '@gilnoon/domain';
+
 import type {EdgeKind, GraphCrossing, GraphEdge} from './Graph';
+import {type Point, getPlanarBearingDeg} from './plane';
 
 /** Every routing cost. The unit is one meter of mapped sidewalk. */
 export const COSTS = {
@@ -89,11 +92,29 @@ export function getStreetCrossingCost(crossing: GraphCrossing): number {
   return COSTS.streetCrossingShare * getCrossingCost(crossing);
 }
 
+/** Returns the cost of the turns within a line. */
+function getBendCost(points: Point[]): number {
+  const bearingsDeg = points
+    .slice(1)
+    .map((to, index) => getPlanarBearingDeg(points[index], to));
+  return bearingsDeg
+    .slice(1)
+    .reduce(
+      (cost, bearingDeg, index) =>
+        cost +
+        getTurnCost(
+          Math.abs(getAngleDifferenceDeg(bearingsDeg[index], bearingDeg)),
+        ),
+      0,
+    );
+}
+
 export function getEdgeCost({
   kind,
   level,
   lengthM,
   crossing,
+  points,
 }: GraphEdge): number {
   const costPerMeter =
     COSTS.perMeter[kind] +
@@ -102,6 +123,7 @@ export function getEdgeCost({
     kind === 'stairs' || kind === 'escalator' || kind === 'elevator';
   return (
     lengthM * costPerMeter +
+    getBendCost(points) +
     (isLevelChange ? COSTS[kind] : 0) +
     (crossing ? getCrossingCost(crossing) : 0)
   );

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import {type Graph, isStreet} from './Graph';
+import {type Graph, getNodeCount, isStreet} from './Graph';
 import {COSTS, getEdgeCost, getStreetCrossingCost, getTurnCost} from './costs';
 import type {Snap} from './createSnapper';
 import {
@@ -27,7 +27,8 @@ function toTraversal(arc: number): Traversal {
 }
 
 /** Creates an A* search over arcs, which lets a cost depend on the previous edge. Its buffers are reused between calls. */
-export function createPathFinder({edges, nodes, nodeCount}: Graph): PathFinder {
+export function createPathFinder({edges, nodes}: Graph): PathFinder {
+  const nodeCount = getNodeCount(edges);
   const arcCount = 2 * edges.length;
   const edgeCosts = Float64Array.from(edges, getEdgeCost);
   const isStreetEdge = Uint8Array.from(edges, edge => Number(isStreet(edge)));

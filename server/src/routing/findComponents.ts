@@ -1,12 +1,11 @@
-type EdgeEnds = {sourceNode: number; targetNode: number};
+import {type EdgeEnds, getNodeCount} from './Graph';
 
 /** Returns an id of its connected component for each edge, by union-find. */
 export function findComponents(edges: EdgeEnds[]): Int32Array {
-  const nodeCount = edges.reduce(
-    (count, edge) => Math.max(count, edge.sourceNode + 1, edge.targetNode + 1),
-    0,
+  const parents = Int32Array.from(
+    {length: getNodeCount(edges)},
+    (_, node) => node,
   );
-  const parents = Int32Array.from({length: nodeCount}, (_, node) => node);
 
   function findRoot(node: number): number {
     let root = node;

@@ -118,11 +118,7 @@ export async function readGraph(client: ClientBase): Promise<Graph> {
   ).rows;
   return {
     edges,
-    nodeCount: edges.reduce(
-      (count, edge) =>
-        Math.max(count, edge.sourceNode + 1, edge.targetNode + 1),
-      0,
-    ),
+
     nodes,
     obstacles: obstacleRows.map(row => ({
       kind: row.kind,

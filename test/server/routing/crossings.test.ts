@@ -127,6 +127,23 @@ describe('major roads', () => {
     ]);
   });
 
+  test('a crosswalk drawn short of the sidewalk is announced before the turn toward it', async () => {
+    const map = await importMap({
+      grid: `
+        E---1---------F
+                  C
+    A=========================B
+            2     D`,
+      ways: {AB: ROAD, EF: SIDEWALK},
+      openData: ({C, D}) => ({crosswalks: [createCityCrosswalk(C, D)]}),
+    });
+
+    expect(map.getRoute('1', '2').steps[1]).toMatchObject({
+      hazard: 'crosswalk',
+      maneuver: 'right',
+    });
+  });
+
   test('a guessed axis that is oblique to another road is dropped', async () => {
     const map = await importMap({
       grid: `
@@ -177,6 +194,25 @@ describe('major roads', () => {
       {endsOnIsland: true},
       {endsOnIsland: false},
     ]);
+  });
+
+  test('the middle of a scramble crossing is no island', async () => {
+    const map = await importMap({
+      grid: `
+                E       F
+        B=======================A
+                    X
+        C=======================D
+                G       H`,
+      ways: {
+        AB: ONE_WAY_ROAD,
+        CD: ONE_WAY_ROAD,
+        EXH: CROSSING_WAY,
+        FXG: CROSSING_WAY,
+      },
+    });
+
+    expect(map.getCrossings('E', 'G')).toMatchObject([{endsOnIsland: false}]);
   });
 
   test('a bus stop in the median is reached from the middle of the crosswalk', async () => {
@@ -353,6 +389,15 @@ describe('minor streets', () => {
     expect(map.getCrossings('1', '2')).toMatchObject([
       {kind: 'marked', roadName: null},
     ]);
+  });
+
+  test('an alley that bears the name of the major road is not named', async () => {
+    const map = await importMap({
+      grid,
+      ways: {...ways, CNM: {...STREET, name: ROAD.name}},
+    });
+
+    expect(map.getCrossings('1', '2')).toMatchObject([{roadName: null}]);
   });
 
   test('turning into the street is not a crossing', async () => {

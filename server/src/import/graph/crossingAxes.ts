@@ -20,6 +20,21 @@ const MAX_GUESSED_LENGTH_M = 60;
 /** A guessed axis stops this far inside the outline, so that it cannot run on along the sidewalk of an adjoining road. */
 const GUESSED_END_INSET_M = 1;
 
+/** The diagonals of a scramble crossing meet in the middle of the intersection, which is no island. */
+const JOIN_DIAGONALS = `
+  WITH axis_end AS (
+    SELECT id, rank, axis.geom, point, ST_Azimuth(point, pg_temp.get_midpoint(axis.geom)) AS bearing
+    FROM walk_axis AS axis, pg_temp.dump_points(ST_Boundary(axis.geom)) AS point
+  ), straight_pair AS (
+    SELECT half.rank, ARRAY[half.id, other.id] AS ids, ST_LineMerge(ST_Collect(half.geom, other.geom)) AS geom,
+      count(*) OVER (PARTITION BY half.point) AS pair_count
+    FROM axis_end AS half JOIN axis_end AS other ON other.point = half.point AND other.id > half.id
+    WHERE cos(half.bearing - other.bearing) < -cosd(${ISLAND_BEND_DEG})
+  ), removed AS (
+    DELETE FROM walk_axis WHERE id IN (SELECT unnest(ids) FROM straight_pair WHERE pair_count > 1)
+  )
+  INSERT INTO walk_axis (rank, geom) SELECT rank, pg_temp.dump_lines(geom) FROM straight_pair WHERE pair_count > 1;`;
+
 /** OSM splits a crossing at arbitrary nodes, so its parts are merged, then split at islands and junctions. */
 const ADD_OSM_AXES = `
   CREATE TEMP TABLE walk_axis (id serial, rank integer, is_over_unmapped_road boolean DEFAULT false, geom geometry);
@@ -36,6 +51,8 @@ const ADD_OSM_AXES = `
           OR EXISTS (SELECT FROM walk_line WHERE NOT is_street AND ST_DWithin(walk_line.geom, vertex.geom, 0.001)))))
   FROM (SELECT is_crossing_way, ST_LineMerge(ST_Collect(geom)) AS lines FROM walk_road_traversal GROUP BY 1) AS merged,
     pg_temp.dump_lines(lines) AS line;
+
+  ${JOIN_DIAGONALS}
 
   UPDATE walk_axis AS axis SET is_over_unmapped_road = true
   WHERE rank = ${RANKS.osmCrossingWay} AND ST_Length(geom) >= ${MIN_UNMAPPED_ROAD_WIDTH_M}

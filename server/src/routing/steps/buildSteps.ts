@@ -151,11 +151,7 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
       offsetM,
       distanceM: nextOffsetM - offsetM,
       maneuver: getManeuver(
-        getTurnAngleDeg(
-          polyline,
-          directionLimitsM,
-          directionLimitsM.indexOf(offsetM),
-        ),
+        getTurnAngleDeg(polyline, directionLimitsM, offsetM),
       ),
       hazard: feature?.hazard ?? 'none',
       pathKind,

@@ -12,11 +12,16 @@ export interface PathDescription {
 /** A step describes at most this much of what follows it. */
 const DESCRIBED_LENGTH_M = 50;
 
+const PLATFORM_NAME = {
+  ko: '도로 가운데 버스 승강장',
+  en: 'the bus platform in the median',
+};
+
 /** Null for the edges that only join others and say nothing about the path. */
 const PATH_KINDS: Record<EdgeKind, PathKind | null> = {
   sidewalk: 'sidewalk',
   doubtful_sidewalk: 'sidewalk',
-  platform: 'inferred_sidewalk',
+  platform: 'footway',
   inferred_sidewalk: 'inferred_sidewalk',
   redundant_sidewalk: 'inferred_sidewalk',
   shared_street: 'shared_street',
@@ -84,7 +89,9 @@ export function describePath(
   );
   return {
     pathKind: pathKind ?? 'inferred_sidewalk',
-    name: findDominantValue(matchingLegs, leg => leg.edge.name),
+    name: findDominantValue(matchingLegs, ({edge}) =>
+      edge.kind === 'platform' ? PLATFORM_NAME : edge.name,
+    ),
     roadSide: findDominantValue(matchingLegs, getRoadSide),
   };
 }

@@ -1,6 +1,7 @@
-import type {Hazard, Stairs} from '@gilnoon/domain';
+import {type Hazard, type Stairs, getAngleDifferenceDeg} from '@gilnoon/domain';
 
 import {type GraphCrossing, isStreet} from '../Graph';
+import {getPlanarBearingDeg} from '../plane';
 import type {Leg} from '../traceWalk';
 
 /** Something on the route that the walker must be told about before `startM`. */
@@ -17,6 +18,8 @@ const MAX_DOGLEG_M = 8;
 /** Street crossings with a smaller gap are the two lanes of one mouth. */
 const MIN_STREET_CROSSING_GAP_M = 3;
 const MAX_ISLAND_LENGTH_M = 30;
+const MAX_LEAD_IN_M = 12;
+const MAX_LEAD_IN_DEG = 35;
 
 function getStairDirection(legs: Leg[], index: number): Stairs['direction'] {
   const {edge, isReversed} = legs[index];
@@ -33,13 +36,40 @@ function getStairDirection(legs: Leg[], index: number): Stairs['direction'] {
 function endsOnIsland(legs: Leg[], index: number): boolean {
   const {endNode, endM} = legs[index];
   const nextCrossing = legs.slice(index + 1).find(leg => leg.edge.crossing);
-  if (!nextCrossing) {
-    return false;
-  }
-  const gapM = nextCrossing.startM - endM;
   return (
-    gapM === 0 || (endNode?.isOnIsland === true && gapM <= MAX_ISLAND_LENGTH_M)
+    endNode?.isOnIsland === true &&
+    nextCrossing !== undefined &&
+    nextCrossing.startM - endM <= MAX_ISLAND_LENGTH_M
   );
+}
+
+function getBearingDeg({edge: {points}, isReversed}: Leg): number {
+  return (
+    getPlanarBearingDeg(points[0], points[points.length - 1]) +
+    (isReversed ? 180 : 0)
+  );
+}
+
+/**
+ * Returns the index of the leg where the crossing at `index` begins. A connector that leads straight
+ * into it heads for the traffic, so the walker must hear of the crossing before turning onto it.
+ */
+function findCurbIndex(legs: Leg[], index: number): number {
+  let curbIndex = index;
+  while (
+    legs[curbIndex - 1]?.edge.kind === 'connector' &&
+    legs[index].startM - legs[curbIndex - 1].startM <= MAX_LEAD_IN_M &&
+    Math.abs(
+      getAngleDifferenceDeg(
+        getBearingDeg(legs[curbIndex - 1]),
+        getBearingDeg(legs[index]),
+      ),
+    ) <= MAX_LEAD_IN_DEG
+  ) {
+    curbIndex--;
+  }
+  // A connector between two crossings is the island.
+  return legs[curbIndex - 1]?.edge.crossing ? index : curbIndex;
 }
 
 function getEdgeFeature(legs: Leg[], index: number): Feature | null {
@@ -47,10 +77,14 @@ function getEdgeFeature(legs: Leg[], index: number): Feature | null {
   if (edge.crossing) {
     const crossing = {
       ...edge.crossing,
-      lengthM: endM - startM,
       endsOnIsland: endsOnIsland(legs, index),
     };
-    return {startM, endM, hazard: 'crosswalk', crossing};
+    return {
+      startM: legs[findCurbIndex(legs, index)].startM,
+      endM,
+      hazard: 'crosswalk',
+      crossing,
+    };
   }
   if (edge.stairs) {
     return {
@@ -99,11 +133,13 @@ function getStreetCrossing(legs: Leg[], index: number): Feature | null {
     return null;
   }
   const {crossing} = endNode;
+  // OSM often gives an alley the name of the road that it opens onto, which would suggest crossing that road.
+  const roadName = crossing.roadName === edge.name ? null : crossing.roadName;
   return {
     startM: endM - crossing.lengthM / 2,
     endM: farLeg.startM + crossing.lengthM / 2,
     hazard: crossing.kind === 'side_street' ? 'none' : 'crosswalk',
-    crossing: {...crossing, endsOnIsland: false},
+    crossing: {...crossing, roadName, endsOnIsland: false},
   };
 }
 

@@ -19,13 +19,12 @@ const MIN_SLIGHT_TURN_DEG = 30;
 const MIN_TURN_DEG = 60;
 const MIN_UTURN_DEG = 155;
 
-/** Returns the change of direction at `offsetsM[index]`, measured no farther than its neighbors. Positive is to the right. */
+/** Returns the change of direction at `offsetM`, measured no farther than its neighbors in `offsetsM`. Positive is to the right. */
 export function getTurnAngleDeg(
   polyline: Polyline,
   offsetsM: number[],
-  index: number,
+  offsetM: number,
 ): number {
-  const offsetM = offsetsM[index];
   const previousM = offsetsM.findLast(otherM => otherM < offsetM);
   const nextM = offsetsM.find(otherM => otherM > offsetM);
   if (previousM === undefined || nextM === undefined) {
@@ -90,7 +89,7 @@ function findCorners(
     .map(offsetM => ({
       offsetM,
       sharpness: Math.abs(
-        getTurnAngleDeg(polyline, [0, offsetM, polyline.lengthM], 1),
+        getTurnAngleDeg(polyline, [0, polyline.lengthM], offsetM),
       ),
     }));
   for (const {offsetM} of candidates.sort(
@@ -117,7 +116,7 @@ export function findTurns(
   const turns: {offsetM: number; maneuver: Maneuver}[] = [];
   for (const offsetM of cornersM) {
     const index = offsetsM.indexOf(offsetM);
-    const maneuver = getManeuver(getTurnAngleDeg(polyline, offsetsM, index));
+    const maneuver = getManeuver(getTurnAngleDeg(polyline, offsetsM, offsetM));
     const previous = turns.at(-1);
     const isSlightPair =
       maneuver.startsWith('slight') &&
@@ -136,5 +135,13 @@ export function findTurns(
       turns.push({offsetM, maneuver});
     }
   }
-  return turns.map(turn => turn.offsetM);
+  // Without the dropped corners beside it, a turn is measured over a longer distance and can prove straight.
+  const turnsM = turns.map(turn => turn.offsetM);
+  const keptOffsetsM = sortOffsets([...stepOffsetsM, ...turnsM]);
+  return turnsM.filter(
+    offsetM =>
+      farCurbsM.includes(offsetM) ||
+      getManeuver(getTurnAngleDeg(polyline, keptOffsetsM, offsetM)) !==
+        'straight',
+  );
 }
