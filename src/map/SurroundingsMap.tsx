@@ -13,18 +13,18 @@ interface SurroundingsMapProps {
   places: Place[];
 }
 
-/** The heading-up map around the walker. Before the first fix it is an empty frame, so that the screen does not shift. */
+/** The heading-up map around the walker. Renders nothing with the map off or without a fix. */
 export function SurroundingsMap({
   places,
 }: SurroundingsMapProps): ReactElement | null {
   const [isMapVisible] = useSetting('mapVisible');
   const fix = useAtomValue(locationFixAtom);
-  if (!isMapVisible) {
+  if (!isMapVisible || !fix) {
     return null;
   }
   return (
     <MapFrame>
-      {fix && <SurroundingsScene center={fix} places={places} />}
+      <SurroundingsScene center={fix} places={places} />
     </MapFrame>
   );
 }

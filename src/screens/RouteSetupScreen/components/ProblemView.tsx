@@ -17,12 +17,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import type {Glyph} from '@/components/Icon';
 import {MessageView} from '@/components/MessageView';
+import {OpenSettingsButton} from '@/components/OpenSettingsButton';
 
 import {type Endpoints, getEndpointPosition} from '../Endpoint';
 import type {RouteProblem} from '../RouteProblem';
 import {useChooseEndpoint} from '../hooks/useChooseEndpoint';
 import {DestinationPointer} from './DestinationPointer';
-import {OpenSettingsButton} from './OpenSettingsButton';
 
 type Remedy = 'chooseStart' | 'chooseDestination' | 'seeServiceAreas' | 'retry';
 
@@ -75,7 +75,9 @@ export function ProblemView({
       title={t(`problem.${problem}.title`)}
       body={t(`problem.${problem}.body`)}
       isCompact={problem === 'location_blocked' || problem === 'already_there'}>
-      {problem === 'location_blocked' && <OpenSettingsButton />}
+      {problem === 'location_blocked' && (
+        <OpenSettingsButton variant="secondary" />
+      )}
       {problem === 'already_there' && endpoints.destination && (
         <DestinationPointer
           target={getEndpointPosition(endpoints.destination)}

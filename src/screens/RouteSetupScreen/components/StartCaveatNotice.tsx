@@ -7,13 +7,13 @@ import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
 import {Button} from '@/components/Button';
+import {OpenSettingsButton} from '@/components/OpenSettingsButton';
 import {useFormatters} from '@/i18n/useFormatters';
 
 import type {Endpoints} from '../Endpoint';
 import {useChooseEndpoint} from '../hooks/useChooseEndpoint';
 import type {StartCaveat} from '../hooks/useStartCaveat';
 import {Notice} from './Notice';
-import {OpenSettingsButton} from './OpenSettingsButton';
 
 interface StartCaveatNoticeProps {
   caveat: StartCaveat;
@@ -32,7 +32,7 @@ export function StartCaveatNotice({
   return match(caveat)
     .with({kind: 'location_blocked'}, () => (
       <Notice icon={LocateOff} text={t('caveat.location_blocked')}>
-        <OpenSettingsButton />
+        <OpenSettingsButton variant="secondary" />
       </Notice>
     ))
     .with({kind: 'location_uncertain'}, () => (
