@@ -43,6 +43,14 @@ map.addNode(SCENE.station + 50, -50, {highway: 'elevator'});
 map.addNode(SCENE.station, 70, {amenity: 'toilets', layer: '-1'});
 map.addSquare(SCENE.station - 100, 50, {building: 'yes'});
 map.addNode(SCENE.station - 100, 50, {amenity: 'toilets', level: '-1'});
+map.addSquare(SCENE.station + 240, 0, {
+  building: 'yes',
+  location: 'underground',
+  amenity: 'restaurant',
+  name: '솔숲쇼핑센터',
+});
+map.addNode(SCENE.station + 240, 0, {amenity: 'toilets', layer: '-1'});
+map.addNode(SCENE.station + 245, 0, {amenity: 'cafe', name: '길거리커피'});
 const elevatorPosition = getPosition(SCENE.station + 15, 100);
 const elevators = `노드 WKT,지하철역명\nPOINT(${elevatorPosition.lon} ${elevatorPosition.lat}),`;
 const toilets = `건물명,위도,경도\n솔숲역 지하상가,${formatPosition(SCENE.station - 60, -20)}`;
@@ -149,6 +157,12 @@ describe('an underground toilet', () => {
     expect(getLabels(toilet)[0]).toBe('솔숲역 9-1번 출구');
   });
 
+  test('inside the outline of an underground mall has its name and the nearest exits', async () => {
+    const toilet = await findNearest(SCENE.station + 240, 0, 'toilet');
+    expect(toilet.buildingName).toBe('솔숲쇼핑센터');
+    expect(getLabels(toilet)).toEqual(['솔숲역 2번 출구']);
+  });
+
   test("in a building's basement does not get the exits beside it", async () => {
     expect(
       (await findNearest(SCENE.station - 100, 50, 'toilet')).entrances,
@@ -176,6 +190,13 @@ test("a tenant has its building's public doors, the main one first", async () =>
       stepFree: null,
     },
   ]);
+});
+
+test('a place above an underground mall is not in it', async () => {
+  expect(await findNearest(SCENE.station + 245, 0, 'cafe')).toMatchObject({
+    buildingName: null,
+    entrances: [],
+  });
 });
 
 test('no entrance is invented', async () => {

@@ -7,7 +7,8 @@ import type {ImportedPlace} from './ImportedPlace';
 import {readAddress} from './address';
 import {isBuilding} from './classifyTags';
 import {assignDoors, MAX_SURVEYED_DOOR_OFFSET_M, toSurveyedDoor} from './doors';
-import {UNDERGROUND_MALL_NAME} from './floor';
+import {findStationExits} from './findStationExits';
+import {isUndergroundStructure} from './floor';
 import {
   createSpatialSearch,
   selectNearest,
@@ -30,12 +31,6 @@ export interface PlaceSources {
   surveyedRows: EntranceRow[];
   searchStationEntrances: SpatialSearch<StoredEntrance>;
 }
-
-const MAX_MALL_EXIT_DISTANCE_M = 200;
-const MAX_UNLABELLED_EXIT_DISTANCE_M = 100;
-const MAX_EXIT_COUNT = 3;
-/** Not "4구역 화장실" or "한빛무역 화장실". */
-const STATION_TOILET_NAME = /(?<![\d ]구|무)역( ?\(.*\)| ?\d호선)? 화장실$/;
 
 /** Builds every place but the stations from the sources of one region. */
 export function buildPlaces({
@@ -64,18 +59,11 @@ export function buildPlaces({
     if (place.category === 'bus_stop') {
       return place;
     }
-    const building = place.bounds
-      ? undefined
-      : findContainer(searchBuildings, place);
-    const exits = findStationExits(place, building, searchStationEntrances);
-    if (exits.length > 0) {
-      return {...place, entrances: exits};
-    }
-    const entrances = doorsByOutlineId.get(building?.id ?? place.id) ?? [];
-    return {
-      ...(building ? inheritFromBuilding(place, building) : place),
-      entrances,
-    };
+    const building = findBuilding(searchBuildings, place);
+    const tenant = building ? inheritFromBuilding(place, building) : place;
+    const exits = findStationExits(tenant, building, searchStationEntrances);
+    const doors = doorsByOutlineId.get(building?.id ?? place.id) ?? [];
+    return {...tenant, entrances: exits.length > 0 ? exits : doors};
   }
 
   const osmPlaces = features
@@ -84,7 +72,9 @@ export function buildPlaces({
     )
     .flatMap(
       feature =>
-        toOsmPlace(feature, block => findContainer(searchSites, block)) ?? [],
+        toOsmPlace(feature, block =>
+          selectSmallest(findContainers(searchSites, block)),
+        ) ?? [],
     );
   const places = mergeDuplicates(
     [...osmPlaces, ...openDataPlaces].map(addSurroundings),
@@ -99,13 +89,24 @@ export function buildPlaces({
   return places.map(omitRepeatedBuildingName);
 }
 
-function findContainer(
+function findContainers(
   search: SpatialSearch<Outline>,
   {lat, lon}: Coordinates,
+): Outline[] {
+  return search({lat, lon}, 0).filter(outline =>
+    containsPosition(outline, {lat, lon}),
+  );
+}
+
+/** An underground mall also lies below places at street level, which are not in it. */
+function findBuilding(
+  searchBuildings: SpatialSearch<Outline>,
+  place: ImportedPlace,
 ): Outline | undefined {
+  const buildings = place.bounds ? [] : findContainers(searchBuildings, place);
   return selectSmallest(
-    search({lat, lon}, 0).filter(outline =>
-      containsPosition(outline, {lat, lon}),
+    buildings.filter(
+      ({tags}) => place.isUnderground || !isUndergroundStructure(tags),
     ),
   );
 }
@@ -136,46 +137,8 @@ function readBuildingName({tags}: Outline): LocalizedText | null {
   const isOneBusiness =
     ('shop' in tags && !['mall', 'department_store'].includes(tags.shop)) ||
     ['restaurant', 'cafe', 'fast_food', 'bank'].includes(tags.amenity);
-  return name && !isOneBusiness && !BLOCK_NAME.test(name.ko) ? name : null;
-}
-
-/** A place in a station or an underground mall is entered through the nearest exits, and the nearest elevator. */
-function findStationExits(
-  place: ImportedPlace,
-  building: Outline | undefined,
-  searchStationEntrances: SpatialSearch<StoredEntrance>,
-): StoredEntrance[] {
-  const isToilet = place.category === 'toilet';
-  const isLabelled =
-    (place.isUnderground &&
-      UNDERGROUND_MALL_NAME.test(
-        `${place.name.ko} ${place.buildingName?.ko}`,
-      )) ||
-    place.address?.isUnderground ||
-    (isToilet && STATION_TOILET_NAME.test(place.name.ko));
-  const isBelowStreet =
-    isToilet &&
-    place.source === 'osm' &&
-    place.isUnderground &&
-    !building &&
-    !place.bounds;
-  if (!isLabelled && !isBelowStreet) {
-    return [];
-  }
-  const maxDistanceM = isLabelled
-    ? MAX_MALL_EXIT_DISTANCE_M
-    : MAX_UNLABELLED_EXIT_DISTANCE_M;
-  const entrances = selectNearest(
-    searchStationEntrances(place, maxDistanceM),
-    place,
-    maxDistanceM,
-  );
-  return [
-    ...entrances
-      .filter(({kind}) => kind === 'subway_exit')
-      .slice(0, MAX_EXIT_COUNT),
-    ...entrances.filter(({kind}) => kind === 'elevator').slice(0, 1),
-  ];
+  const hasOwnName = isUndergroundStructure(tags) || !isOneBusiness;
+  return name && hasOwnName && !BLOCK_NAME.test(name.ko) ? name : null;
 }
 
 /** A surveyed door with no outline nearby belongs to the nearest place, whose building is not mapped. */

@@ -29,6 +29,14 @@ export function readFloor(tags: OsmTags): number | null {
   );
 }
 
+/** `layer=-1` is no evidence for an outline: many towers have it for their basements. */
+export function isUndergroundStructure(tags: OsmTags): boolean {
+  return (
+    tags.location === 'underground' ||
+    UNDERGROUND_MALL_NAME.test(tags.name ?? '')
+  );
+}
+
 /** Mappers write the building, floor and unit into either tag. */
 export function getUnitText(tags: OsmTags): string {
   const afterNumber = tags['addr:housenumber']?.replace(/^[\d-]+/, '') ?? '';
