@@ -141,6 +141,24 @@ describe('hazard calls', () => {
     ]);
   });
 
+  test("a turn's vibration does not replace that of a hazard on the same fix", async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 59.9],
+        [EAST, 27.5],
+        [EAST, 100, createCrosswalk()],
+      ]),
+    );
+    await walk.walkToward(NORTH, 59);
+    const [hazard, turn] = walk.log
+      .getEvents()
+      .filter(({text}) => text === 'hazard' || text === 'turn_right');
+    expect([hazard.text, turn.timeMs - hazard.timeMs]).toEqual([
+      'hazard',
+      1000,
+    ]);
+  });
+
   test('hazards close together share a sentence', async () => {
     const walk = await startTestWalk(
       createTestPlan([
@@ -213,13 +231,26 @@ describe('at the curb', () => {
       headingDeg: null,
       settings: {announceEveryM: 5},
     });
-    await walk.walkTo(80, {speedMps: 0.8});
+    await walk.walkTo(79.2, {speedMps: 0.8});
     expect(walk.getSpeech().at(-1)).toMatch(
       /On the far side, the route turns right\.$/,
     );
 
     await walk.walkTo(82, {speedMps: 0.8});
     expect(walk.getSpeech().at(-1)).toBe('Turn right.');
+  });
+
+  test('a walker who goes straight on at the far curb is told to turn', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
+    await walk.walkToward(NORTH, 81);
+    expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
+  });
+
+  test('a walker who stops on the far curb is told to turn', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
+    await walk.walkToward(NORTH, 79);
+    await walk.hold({position: getPosition(0, 80), speedMps: 0});
+    expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
   });
 
   test('Repeat gives the direction of the crosswalk', async () => {

@@ -9,8 +9,10 @@ const MAX_DRIFT_M = 20;
 /** After an early 10 m call, or a walk back, the turns that are farther from the curb are still called. */
 const CURB_RANGE_M = 11;
 const SUSTAINED_WALKING_FIX_COUNT = 3;
-/** Keeps the far side's turn from being called in the road. */
-const FAR_CURB_MARGIN_M = 1;
+/** Where the route turns at the far curb, the match cannot pass it until the walker has been told to turn. */
+const FAR_CURB_TOLERANCE_M = 0.3;
+/** The match is held from the first standing fix, which can be one stride short of where the walker stopped. */
+const STRIDE_M = 1.5;
 /** The odometer falls short of the route where the walker cuts a corner. */
 const ODOMETER_TOLERANCE_M = 2;
 
@@ -54,14 +56,17 @@ export function leaveCrosswalk(transition: Transition): Transition {
 }
 
 function hasPassedFarCurb(state: GuidanceState, crosswalk: Step): boolean {
-  const {offsetM, motion, route, calledHazards} = state;
+  const {offsetM, motion, calledHazards} = state;
   const farCurbM = getHazardEndM(crosswalk);
   const farCurbOdometerM =
     (calledHazards[crosswalk.index]?.expectedOdometerM ?? 0) +
     (farCurbM - crosswalk.offsetM);
+  const isAtFarCurb =
+    motion.stop === null
+      ? offsetM >= farCurbM - FAR_CURB_TOLERANCE_M &&
+        motion.walkingFixCount >= SUSTAINED_WALKING_FIX_COUNT
+      : offsetM >= farCurbM - STRIDE_M;
   const hasWalkedAcross =
-    offsetM >= Math.min(farCurbM + FAR_CURB_MARGIN_M, route.line.lengthM) &&
-    motion.walkingFixCount >= SUSTAINED_WALKING_FIX_COUNT &&
-    motion.odometerM >= farCurbOdometerM - ODOMETER_TOLERANCE_M;
+    isAtFarCurb && motion.odometerM >= farCurbOdometerM - ODOMETER_TOLERANCE_M;
   return hasWalkedAcross || offsetM >= farCurbM + MAX_DRIFT_M;
 }

@@ -8,6 +8,8 @@ import {
   createSpeech,
   createVibration,
   hasMessage,
+  hasVibration,
+  isVibrating,
 } from './Transition';
 import {DIRECTION_MESSAGES} from './announcements';
 import {getCurrentCrosswalk} from './curb';
@@ -17,8 +19,6 @@ import {getCurrentTurn} from './turns';
 const HEADING_RECOVERY_MS = 60_000;
 const ALIGNED_DEG = 15;
 const ALIGNMENT_RANGE_M = 20;
-/** A new pattern replaces the playing one, and the longest turn or hazard pattern lasts about this long. */
-const VIBRATION_GAP_MS = 1000;
 
 /** Says "heading unavailable" once per loss, when a direction is due and the walker is not at a curb. */
 export function reportHeadingLoss(transition: Transition): Transition {
@@ -65,8 +65,8 @@ export function trackHeadingRecovery(transition: Transition): Transition {
 }
 
 export function recordVibration(transition: Transition): Transition {
-  const {state, effects} = transition;
-  return effects.some(({type}) => type === 'vibrate')
+  const {state} = transition;
+  return hasVibration(transition)
     ? applyChanges(transition, {lastVibrationMs: state.conditions.nowMs})
     : transition;
 }
@@ -82,15 +82,14 @@ export function awaitAlignment(transition: Transition): Transition {
 /** After Start, a turn or a reroute, one short vibration marks the moment of facing along the route. */
 export function confirmAlignment(transition: Transition): Transition {
   const {state} = transition;
-  const {alignmentEndM, lastVibrationMs, conditions} = state;
+  const {alignmentEndM} = state;
   if (alignmentEndM === null || !isDirecting(state)) {
     return transition;
   }
   if (state.offsetM > alignmentEndM || isAtCrossing(state)) {
     return applyChanges(transition, {alignmentEndM: null});
   }
-  return isAligned(state) &&
-    conditions.nowMs - lastVibrationMs >= VIBRATION_GAP_MS
+  return isAligned(state) && !isVibrating(transition)
     ? applyChanges(
         transition,
         {alignmentEndM: null},

@@ -7,6 +7,7 @@ import {
   applyChanges,
   createSpeech,
   createVibration,
+  isVibrating,
 } from './Transition';
 import {getCurrentCrosswalk} from './curb';
 
@@ -116,6 +117,10 @@ export function callTurn(transition: Transition): Transition {
   // Left and right refer to the previous leg, which a walker who is just starting has not walked.
   if (state.dueBriefing !== null && state.dueBriefing !== 'instruction') {
     return applyChanges(transition, {calledTurnIndex: step.index});
+  }
+  // The turn waits for a hazard's vibration, as its words wait for the hazard's.
+  if (isVibrating(transition)) {
+    return transition;
   }
   return applyChanges(
     transition,
