@@ -6,7 +6,7 @@ import {scaleGraphicSize} from '@/theme/typography';
 import {useTextScale} from '@/theme/useTextScale';
 import {useThemeColors} from '@/theme/useTheme';
 
-export interface GlyphProps {
+interface GlyphProps {
   size?: number;
   color?: string;
   strokeWidth?: number;

@@ -28,7 +28,7 @@ export function LinkRow({
       <AppText variant="heading" className="flex-1">
         {controlProps.label}
       </AppText>
-      <Icon glyph={ChevronRight} isScaled={false} />
+      <Icon glyph={ChevronRight} size={isStacked ? 36 : 24} isScaled={false} />
     </AccessiblePressable>
   );
 }

@@ -1,14 +1,11 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '@/runtime/AppRuntimeContext';
 import type {BlockedLocationAccess} from '@/runtime/createLocationAccessMonitor';
-import {useTextScale} from '@/theme/useTextScale';
 
-import {Button} from './Button';
 import {MessageView} from './MessageView';
+import {OpenSettingsButton} from './OpenSettingsButton';
 import {ScrollLayout} from './ScrollLayout';
 
 interface LocationBlockedViewProps {
@@ -20,18 +17,8 @@ export function LocationBlockedView({
   access,
 }: LocationBlockedViewProps): ReactElement {
   const {t} = useTranslation('permission');
-  const {isStacked} = useTextScale();
-  const {permissions} = useServices();
   return (
-    <ScrollLayout
-      primaryAction={
-        <Button
-          icon={Settings}
-          label={t('openSettings')}
-          text={isStacked ? t('openSettingsShort') : undefined}
-          onPress={() => permissions.openSystemSettings(access)}
-        />
-      }>
+    <ScrollLayout primaryAction={<OpenSettingsButton />}>
       <MessageView
         icon={LocateOff}
         title={t(`${access}.title`)}

@@ -25,6 +25,8 @@ export function isBlocked(
 export interface LocationAccessMonitor {
   /** Shows the system's prompt. */
   requestAccess(): Promise<void>;
+  /** Opens the system screen that resolves the current access. */
+  openSystemSettings(): void;
   dispose(): void;
 }
 
@@ -52,6 +54,7 @@ export function createLocationAccessMonitor({
   const t = i18n.getFixedT(null, 'permission');
   // Android reports a denial as `undetermined`, so only this flag tells it from a first launch.
   let wasDenied = keyValueStore.getString(DENIAL_KEY) === 'true';
+  let isInSystemSettings = false;
   let cancelRecheck: Unsubscribe | undefined;
 
   function rememberDenial(isDenied: boolean): void {
@@ -91,6 +94,21 @@ export function createLocationAccessMonitor({
     scheduleRecheck();
   }
 
+  async function requestAccess(): Promise<void> {
+    applyAccess(await permissions.requestLocationAccess());
+    scheduleRecheck();
+  }
+
+  async function handleForeground(): Promise<void> {
+    const isBackFromSettings = isInSystemSettings;
+    isInSystemSettings = false;
+    // "Ask every time" in the system settings leaves access undetermined until the app prompts.
+    const shouldPrompt =
+      isBackFromSettings &&
+      (await permissions.checkLocationAccess()) === 'undetermined';
+    await (shouldPrompt ? requestAccess() : checkAccess());
+  }
+
   function scheduleRecheck(): void {
     cancelRecheck?.();
     const isLocationNeeded =
@@ -101,7 +119,9 @@ export function createLocationAccessMonitor({
   }
 
   const subscriptions = [
-    appState.watchForeground(isForeground => isForeground && checkAccess()),
+    appState.watchForeground(
+      isForeground => isForeground && handleForeground(),
+    ),
     store.sub(
       isLocationUncertainAtom,
       () => store.get(isLocationUncertainAtom) && checkAccess(),
@@ -110,9 +130,10 @@ export function createLocationAccessMonitor({
   checkAccess();
 
   return {
-    async requestAccess() {
-      applyAccess(await permissions.requestLocationAccess());
-      scheduleRecheck();
+    requestAccess,
+    openSystemSettings() {
+      isInSystemSettings = true;
+      permissions.openSystemSettings(store.get(locationAccessAtom) ?? 'denied');
     },
     dispose() {
       subscriptions.forEach(unsubscribe => unsubscribe());

@@ -2,6 +2,7 @@
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[\sijl.,'’]/, 0.28],
   [/[frt]/, 0.4],
+  [/1/, 0.5],
   [/[mwMW가-힣]/, 0.9],
   [/[A-Z]/, 0.74],
   [/\d/, 0.67],

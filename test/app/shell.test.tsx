@@ -87,6 +87,19 @@ describe('location access', () => {
     expect(screen.getByLabelText('Where am I')).toBeVisible();
   });
 
+  test('choosing "Ask every time" in the system settings prompts on return', async () => {
+    const app = await renderApp({locationAccess: 'denied'});
+    await pressControl('Open system settings');
+
+    await app.setConditions({
+      isForeground: false,
+      locationAccess: 'undetermined',
+    });
+    await app.setConditions({isForeground: true});
+
+    expect(screen.getByLabelText('Where am I')).toBeVisible();
+  });
+
   test('a denial that Android later reports as undetermined does not bring the gate back', async () => {
     const app = await renderApp({
       locationAccess: 'undetermined',

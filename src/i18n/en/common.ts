@@ -2,7 +2,6 @@ export default {
   appName: 'Gilnoon',
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   retry: 'Try again',
   loading: 'Loading',
   selected: '{{label}} selected',

@@ -87,7 +87,7 @@ export default {
     rerouteFailed: 'No new route yet. Trying again in {{count}}\u00A0s',
     awayFromStart: 'Directions begin when you reach the route',
     entranceUnknown: 'Entrance unknown',
-    warningsOnHold: 'Warnings for crosswalks and stairs are off',
+    warningsOnHold: 'No warnings for crosswalks or stairs',
     backgroundRefused: 'Keep the screen on: guidance may stop when it locks',
   },
   endSheet: {

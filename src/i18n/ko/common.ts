@@ -2,7 +2,6 @@ export default {
   appName: '길눈',
   back: '뒤로',
   close: '닫기',
-  cancel: '취소',
   retry: '다시 시도',
   loading: '불러오는 중',
   selected: '{{label}} 선택됨',

@@ -36,7 +36,10 @@ export function InstructionCard({
   const {cardClassName, textColor, titleColor} = TONE_STYLES[tone];
   const innerWidth = contentWidth - 2 * CARD_INSET;
   const iconSize = isStacked ? LARGE_TEXT_ICON_SIZE : ICON_SIZE;
-  const titleHeight = getFontStyle('title', textScale, maxFontSize).lineHeight;
+  const titleHeight = Math.max(
+    iconSize,
+    getFontStyle('title', textScale, maxFontSize).lineHeight,
+  );
   const {lineHeight} = getFontStyle('display', textScale, maxFontSize);
   // Room for two lines and one detail in every state keeps the dial still.
   const minHeight = isLargeText

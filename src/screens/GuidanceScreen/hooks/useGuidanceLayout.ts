@@ -8,7 +8,8 @@ import {useTextScale} from '@/theme/useTextScale';
 const SCREEN_MARGIN = 16;
 const SHORT_SCREEN_HEIGHT = 700;
 const SHORT_SCREEN_MAX_FONT_SIZE = 64;
-/** Keeps the details and the controls visibly below the hour and distance. */
+/** These keep the details and the controls visibly below the hour and distance. */
+const MAX_SECONDARY_FONT_SIZE = 48;
 const SHORT_SCREEN_MAX_SECONDARY_FONT_SIZE = 40;
 
 export interface GuidanceLayout {
@@ -32,7 +33,7 @@ export function useGuidanceLayout(): GuidanceLayout {
     maxFontSize: isShortScreen ? SHORT_SCREEN_MAX_FONT_SIZE : Infinity,
     maxSecondaryFontSize: isShortScreen
       ? SHORT_SCREEN_MAX_SECONDARY_FONT_SIZE
-      : Infinity,
+      : MAX_SECONDARY_FONT_SIZE,
     hasProgress: isShortScreen ? !isLargeText : !isStacked,
   };
 }

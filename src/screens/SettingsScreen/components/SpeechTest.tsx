@@ -1,20 +1,19 @@
-import {useAtomValue} from 'jotai';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {speechAvailabilityAtom} from '@/atoms/speech';
 import {Button} from '@/components/Button';
 import {StatusLine} from '@/components/StatusLine';
+import {useSpeechAvailability} from '@/hooks/useSpeechAvailability';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
 
 export function SpeechTest(): ReactElement {
   const {t} = useTranslation('settings');
   const announcer = useAnnouncer();
-  const availability = useAtomValue(speechAvailabilityAtom);
+  const availability = useSpeechAvailability();
 
-  if (availability === 'no_engine' || availability === 'no_voice') {
+  if (availability !== 'available') {
     return (
       <StatusLine
         icon={VolumeX}
