@@ -3,20 +3,27 @@ import {auditState} from './auditState';
 import {openPreview} from './openPreview';
 import {listCoveringVariants} from './variants';
 
+const cases = listScreenStates().map(([name, state], index) => ({
+  name,
+  state,
+  variants: listCoveringVariants(index),
+}));
+
 let preview;
-let page;
+const idlePages = [];
 
 beforeAll(async () => {
   preview = await openPreview();
-  page = await preview.openPhonePage();
 });
 
 afterAll(() => preview?.close());
 
-test.each(
-  listScreenStates().map(([name, state], index) => ({name, state, index})),
-)('$name has no layout fault', async ({state, index}) => {
-  expect(await auditState(page, state, listCoveringVariants(index))).toEqual(
-    [],
-  );
-});
+test.concurrent.each(cases)(
+  '$name has no layout fault',
+  async ({state, variants}) => {
+    const page = idlePages.pop() ?? (await preview.openPhonePage());
+    const faults = await auditState(page, state, variants);
+    idlePages.push(page);
+    expect(faults).toEqual([]);
+  },
+);
