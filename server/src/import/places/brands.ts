@@ -67,8 +67,16 @@ const BRANDS_BY_KEY = new Map(
 const SPELLING_PREFIX = new RegExp(
   `^(?:${[...BRANDS_BY_KEY.keys()].sort((first, second) => second.length - first.length).join('|')})`,
 );
-/** Shorter spellings, such as the nickname 베라, start many unrelated names. */
-const MIN_PREFIX_LENGTH = 3;
+/** Typed into search, but on no sign: a name that starts with one is another business. */
+const SPOKEN_NICKNAMES = new Set([
+  '올영',
+  '스벅',
+  '탐탐',
+  '파바',
+  '배라',
+  '베라',
+  '맥날',
+]);
 
 /** Splits `name` into a known chain and the remaining words, which name the branch. */
 export function matchBrand(
@@ -78,11 +86,7 @@ export function matchBrand(
   const key = words.join('');
   const spelling = SPELLING_PREFIX.exec(key)?.[0] ?? '';
   const brand = BRANDS_BY_KEY.get(spelling);
-  if (
-    !brand ||
-    (spelling.length < MIN_PREFIX_LENGTH &&
-      !brand.slice(0, 2).map(toSearchKey).includes(spelling))
-  ) {
+  if (!brand || SPOKEN_NICKNAMES.has(spelling)) {
     return null;
   }
   const wordCount =

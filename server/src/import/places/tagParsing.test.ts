@@ -48,6 +48,7 @@ test.each([
     'Moon Cafe',
   ],
   [{name: '이마트24 역삼점'}, '이마트24 역삼점', 'emart24 Yeoksam'],
+  [{name: '씨유 역삼점'}, '씨유 역삼점', 'CU Yeoksam'],
   [{name: '베라 미용실'}, '베라 미용실', 'Bera Hair Salon'],
 ])('the names of %j are %s and %s', (tags, ko, en) => {
   expect(readPlaceNames(tags).name).toEqual({ko, en});
