@@ -1,6 +1,6 @@
 import type {LocationFix} from '@/services/sensors';
 
-export const MAX_FIX_ACCURACY_M = 30;
+const MAX_FIX_ACCURACY_M = 30;
 export const FIX_TIMEOUT_MS = 10_000;
 
 /** False means "location uncertain": no instruction, route request or arrival may rest on `fix`. */
