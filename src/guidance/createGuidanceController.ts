@@ -73,7 +73,16 @@ export function createGuidanceController(
     } else if (!isStarted && session === owner) {
       isBackgroundRefused = true;
       owner.dispatch({type: 'tick'});
-      speechQueue.announce(i18n.t('speech:notice.backgroundRefused'));
+      speechQueue.enqueue([
+        {
+          kind: 'notice',
+          subject: 'background',
+          compose: () =>
+            store.get(isGuidanceRunningAtom)
+              ? i18n.t('speech:notice.backgroundRefused')
+              : null,
+        },
+      ]);
     }
   }
 

@@ -84,6 +84,13 @@ test('a newer confirmation replaces an unspoken older one', async () => {
   expect(await playAll()).toEqual(['first', 'third']);
 });
 
+test('a confirmation cuts off the result of the previous action', async () => {
+  const {queue, log} = await createQueue();
+  queue.announce('a long result');
+  queue.confirm('Toilet');
+  expect(log.getTexts('speech')).toEqual(['a long result', 'Toilet']);
+});
+
 test('a message is composed when it starts to play', async () => {
   const {queue, playAll} = await createQueue();
   let distanceM = 30;

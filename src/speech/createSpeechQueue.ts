@@ -46,6 +46,8 @@ export function createSpeechQueue({
   }
 
   function confirm(text: string): void {
+    // The user has moved on, so the result of the previous action is out of date.
+    player.cancel(({kind}) => kind === 'announcement');
     if (screenReader.isEnabled()) {
       screenReader.announce(text);
     } else {

@@ -35,7 +35,10 @@ const TURN_HOURS: Partial<Record<Maneuver, number[]>> = {
 };
 
 /** False if `hour`, the direction of the new leg, shows that the walker has already turned or faces another way. */
-export function isTurnAhead({maneuver}: Step, hour: number | null): boolean {
+export function isTurnAhead(
+  {maneuver}: Pick<Step, 'maneuver'>,
+  hour: number | null,
+): boolean {
   return hour === null || (TURN_HOURS[maneuver]?.includes(hour) ?? false);
 }
 

@@ -133,7 +133,7 @@ export default {
     returned: '경로로 돌아왔습니다.',
     unchanged: '경로는 그대로입니다. 위치에 오차가 있을 수 있습니다.',
     offline: '오프라인에서는 경로를 찾을 수 없습니다.',
-    outsideServiceArea: '서비스 지역을 벗어났습니다.',
+    outsideServiceArea: '길 안내 지역을 벗어났습니다.',
     noRoute: '여기서는 새 경로를 찾지 못했습니다.',
     retrying: '기존 경로를 유지하고 다시 시도합니다.',
   },

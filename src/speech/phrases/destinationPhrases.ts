@@ -9,7 +9,7 @@ import {formatSpokenDistance, formatSpokenHour} from '../spokenUnits';
 import {joinSentences} from './joinSentences';
 
 /** Nearer than this, the bearing is only GPS error. */
-const MIN_DIRECTION_DISTANCE_M = 2;
+export const MIN_DIRECTION_DISTANCE_M = 2;
 
 export function composeArrival(i18n: I18n, state: GuidanceState): string {
   return joinSentences(

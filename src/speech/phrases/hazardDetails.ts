@@ -20,7 +20,7 @@ export function composeProperties(i18n: I18n, step: Step): string | null {
   return step.stairs && composeHandrail(i18n, step.stairs);
 }
 
-function getSignalKey(
+export function getSignalKey(
   crossing: Crossing | null,
 ):
   | 'audibleSignal'
