@@ -119,8 +119,9 @@ export function findTurns(
     const maneuver = getManeuver(getTurnAngleDeg(polyline, offsetsM, offsetM));
     const previous = turns.at(-1);
     const isSlightPair =
+      previous !== undefined &&
       maneuver.startsWith('slight') &&
-      previous?.maneuver.startsWith('slight') &&
+      previous.maneuver.startsWith('slight') &&
       previous.offsetM === offsetsM[index - 1] &&
       !farCurbsM.includes(previous.offsetM);
     if (
