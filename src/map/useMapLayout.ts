@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useWindowDimensions, type ViewStyle} from 'react-native';
 
+import {SCREEN_MARGIN} from '@/theme/spacing';
 import {useTextScale} from '@/theme/useTextScale';
 
 import type {Point, Size} from './projection';
 
-const SCREEN_MARGIN = 16;
 const WINDOW_HEIGHT_RATIO = 0.225;
 const MIN_HEIGHT = 156;
 const PIN_SIZE = 38;

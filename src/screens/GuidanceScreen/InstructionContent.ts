@@ -25,6 +25,11 @@ export interface InstructionContent {
   dialHour?: number | null;
 }
 
+export type InstructionBody = Pick<
+  InstructionContent,
+  'lines' | 'details' | 'dialHour'
+>;
+
 export interface DescriptionContext extends Formatters {
   i18n: I18n;
   t: TFunction<'guidance'>;

@@ -1,6 +1,7 @@
 import {getHazardGlyph} from '@/components/icons/getHazardGlyph';
 import type {Instruction} from '@/guidance/Instruction';
 import {joinPhrases} from '@/places/describePlace';
+import {getSignalKey} from '@/speech/phrases/hazardDetails';
 import {getHazardKind} from '@/speech/phrases/stepNames';
 import type {Crossing, Stairs} from '@gilnoon/domain';
 
@@ -14,19 +15,6 @@ import {
   createWordLine,
 } from './instructionLines';
 
-function describeSignal({t}: DescriptionContext, crossing: Crossing): string {
-  if (crossing.kind === 'unmarked') {
-    return t('detail.noCrosswalk');
-  }
-  if (crossing.hasAudibleSignal) {
-    return t('detail.audibleSignal');
-  }
-  if (crossing.hasSignal === null) {
-    return t('detail.signalUnknown');
-  }
-  return t(crossing.hasSignal ? 'detail.signal' : 'detail.noSignal');
-}
-
 function describeCrossing(
   context: DescriptionContext,
   crossing: Crossing,
@@ -35,8 +23,10 @@ function describeCrossing(
   if (crossing.kind === 'side_street') {
     return t('detail.traffic');
   }
+  const signalKey = getSignalKey(crossing);
   return joinPhrases([
-    describeSignal(context, crossing),
+    crossing.kind === 'unmarked' && t('detail.noCrosswalk'),
+    signalKey !== 'traffic' && t(`detail.${signalKey}`),
     t(crossing.endsOnIsland ? 'detail.lengthToIsland' : 'detail.length', {
       distance: formatDistance(crossing.lengthM),
     }),
@@ -48,7 +38,8 @@ function describeStairs({t}: DescriptionContext, stairs: Stairs): string {
     t(`detail.stairs.${stairs.direction ?? 'unknown'}`),
     stairs.stepCount !== null &&
       t('detail.stepCount', {count: stairs.stepCount}),
-    stairs.hasHandrail && t('detail.handrail'),
+    stairs.hasHandrail !== null &&
+      t(stairs.hasHandrail ? 'detail.handrail' : 'detail.noHandrail'),
   ]);
 }
 
@@ -71,15 +62,18 @@ export function describeHazard(
     icon: getHazardGlyph(step),
     title: t(`title.${name}.${isAtHour ? context.wording : 'short'}`),
     lines: [
-      createDirectionLine(context, hour, side),
+      // The large line is the way to walk now, so `side` appears there only at the hazard.
+      createDirectionLine(
+        context,
+        hour,
+        t(`side.${isReached ? side : 'ahead'}`),
+      ),
       isReached
         ? createWordLine(t('line.here'))
         : createDistanceLine(context, distanceM),
     ],
     details: [
-      hour !== null && !isReached && side !== 'ahead'
-        ? t(`detail.onSide.${side}`)
-        : '',
+      !isReached && side !== 'ahead' ? t(`detail.onSide.${side}`) : '',
       step.crossing ? describeCrossing(context, step.crossing) : '',
       step.stairs ? describeStairs(context, step.stairs) : '',
     ],

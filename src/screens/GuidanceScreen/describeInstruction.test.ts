@@ -68,6 +68,26 @@ test('an unknown signal is not shown as no signal', () => {
   );
 });
 
+test.each([
+  [false, 'Silent signal'],
+  [null, 'Signal, sound unknown'],
+])(
+  'a signal with hasAudibleSignal %s reads "%s"',
+  (hasAudibleSignal, expectedText) => {
+    const crossing = {...CROSSING, hasSignal: true, hasAudibleSignal};
+
+    expect(
+      getCardText(createHazard(createStep({hazard: 'crosswalk', crossing}))),
+    ).toContain(expectedText);
+  },
+);
+
+test('a destination within GPS error gets no direction', () => {
+  expect(
+    getCardText({kind: 'arrived', hour: 6, side: 'behind', distanceM: 1}),
+  ).toBe('You have arrived | Right here | Entrance unknown');
+});
+
 test('stairs of unknown direction may go down', () => {
   const stairs = {direction: null, stepCount: null, hasHandrail: null};
 
@@ -98,10 +118,58 @@ test('the unmapped last link is not shown as a turn', () => {
   ).toContain('Then the destination');
 });
 
-test('a hazard keeps its side while the heading is unavailable', () => {
+test('without a heading, a crosswalk beside the path does not direct the walker sideways', () => {
   expect(
     getCardText(createHazard(crosswalk, {hour: null, side: 'left'})),
-  ).toMatch(/^Crosswalk \| Left \| 15 m/);
+  ).toMatch(/^Crosswalk \| Ahead \| 15 m \| Then on your left/);
+});
+
+test('without a heading, the walker is not sent straight ahead', () => {
+  expect(
+    getCardText({kind: 'walk', nextStep: crosswalk, hour: null, distanceM: 50}),
+  ).toBe(
+    'Walk | Along route | 50 m | Heading unavailable, turn slowly | Then a crosswalk',
+  );
+});
+
+test('without a heading, a reached crosswalk is shown on its side', () => {
+  expect(
+    getCardText(
+      createHazard(crosswalk, {hour: null, side: 'left', isReached: true}),
+    ),
+  ).toMatch(/^Crosswalk \| Left \| Here/);
+});
+
+test.each([
+  [3, "Turn right | 3 o'clock | Now | Then walk 40 m"],
+  [12, "Walk toward | 12 o'clock | 40 m"],
+  [9, "Walk toward | 9 o'clock | 40 m"],
+])(
+  'a right turn whose new leg lies at hour %i reads "%s"',
+  (hour, expectedText) => {
+    expect(
+      getCardText({kind: 'turn', maneuver: 'right', hour, distanceM: 40}),
+    ).toBe(expectedText);
+  },
+);
+
+test('a turn across a side street is shown with its side', () => {
+  const nextStep = createStep({
+    maneuver: 'left',
+    crossing: {...CROSSING, kind: 'side_street'},
+  });
+
+  expect(
+    getContent({kind: 'walk', nextStep, hour: 12, distanceM: 50}).details,
+  ).toContain('Then the route turns left, at a side street');
+});
+
+test('stairs without a handrail say so', () => {
+  const stairs = {direction: 'up', stepCount: null, hasHandrail: false};
+
+  expect(
+    getCardText(createHazard(createStep({hazard: 'stairs', stairs}))),
+  ).toMatch(/Going up, no handrail$/);
 });
 
 test('the dial does not point at a place without an entrance', () => {

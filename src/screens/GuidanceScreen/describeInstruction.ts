@@ -1,4 +1,3 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -14,26 +13,17 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import {match} from 'ts-pattern';
 
 import type {GuidanceView} from '@/atoms/guidance';
-import type {Glyph} from '@/components/Icon';
-import type {GuidancePlan} from '@/guidance/GuidancePlan';
-import type {
-  DestinationPointer,
-  Instruction,
-  Pointer,
-  RelativeSide,
-} from '@/guidance/Instruction';
-import {
-  describeIndoorLocation,
-  describeStepAccess,
-  joinPhrases,
-} from '@/places/describePlace';
-import {getHazardKind} from '@/speech/phrases/stepNames';
-import type {Maneuver} from '@gilnoon/domain';
+import type {Instruction, Pointer} from '@/guidance/Instruction';
+import {isTurnAhead} from '@/guidance/engine/turns';
+import {getBend, getHazardKind} from '@/speech/phrases/stepNames';
+import type {Step} from '@gilnoon/domain';
 
 import type {
   DescriptionContext,
+  InstructionBody,
   InstructionContent,
 } from './InstructionContent';
+import {describeDestination} from './describeDestination';
 import {describeHazard} from './describeHazard';
 import {
   createDirectionLine,
@@ -42,72 +32,82 @@ import {
 } from './instructionLines';
 
 type InstructionOf<Kind> = Extract<Instruction, {kind: Kind}>;
-type PointerContent = Pick<
-  InstructionContent,
-  'lines' | 'details' | 'dialHour'
->;
 
-const TURNS: Record<Maneuver, {icon: Glyph; side: RelativeSide}> = {
+const TURNS = {
   left: {icon: CornerUpLeft, side: 'left'},
   right: {icon: CornerUpRight, side: 'right'},
   slight_left: {icon: ArrowUpLeft, side: 'left'},
   slight_right: {icon: ArrowUpRight, side: 'right'},
   uturn: {icon: Undo2, side: 'behind'},
-  straight: {icon: ArrowUp, side: 'ahead'},
-  arrive: {icon: ArrowUp, side: 'ahead'},
-};
+} as const;
 
 function describePointer(
   context: DescriptionContext,
   {hour, distanceM}: Pointer,
-  side: RelativeSide,
+  textWithoutHour: string,
   details: string[],
-): PointerContent {
+): InstructionBody {
   return {
     lines: [
-      createDirectionLine(context, hour, side),
+      createDirectionLine(context, hour, textWithoutHour),
       createDistanceLine(context, distanceM),
     ],
     details: [
-      ...details,
       hour === null ? context.t('detail.headingUnavailable') : '',
+      ...details,
     ],
     dialHour: hour,
   };
 }
 
-function describeWalk(
+function describeNextStep({i18n, t}: DescriptionContext, step: Step): string {
+  // The last link, to the door, is unmapped: its maneuver is not a turn to make.
+  if (step.pathKind === 'approach' && step.index > 0) {
+    return t('next.arrive');
+  }
+  const kind = getHazardKind(step);
+  const bend = getBend(step);
+  return kind === 'side_street' && bend !== null
+    ? t('next.acrossSideStreet', {bend: i18n.t(`speech:bend.${bend}`)})
+    : t(`next.${kind ?? step.maneuver}`);
+}
+
+function describeLeg(
   context: DescriptionContext,
-  walk: InstructionOf<'walk'>,
+  pointer: Pointer,
+  details: string[],
 ): InstructionContent {
   const {t, wording} = context;
-  const {nextStep} = walk;
-  // The last link, to the door, is unmapped: its maneuver is not a turn to make.
-  const isLastLink = nextStep.pathKind === 'approach' && nextStep.index > 0;
-  const next =
-    getHazardKind(nextStep) ?? (isLastLink ? 'arrive' : nextStep.maneuver);
   return {
     tone: 'plain',
     icon: Footprints,
-    title: t(`title.walk.${walk.hour === null ? 'short' : wording}`),
-    ...describePointer(context, walk, 'ahead', [t(`next.${next}`)]),
+    title: t(`title.walk.${pointer.hour === null ? 'short' : wording}`),
+    // Not "Ahead": without a heading, the walker can be facing the road.
+    ...describePointer(context, pointer, t('line.alongRoute'), details),
   };
 }
 
 function describeTurn(
   context: DescriptionContext,
-  {maneuver, hour, distanceM}: InstructionOf<'turn'>,
+  turn: InstructionOf<'turn'>,
 ): InstructionContent {
   const {t, wording, formatDistance} = context;
+  const {maneuver, hour, distanceM} = turn;
+  // As in speech: "Turn right" would make a walker who has already turned turn twice.
+  if (
+    maneuver === 'straight' ||
+    maneuver === 'arrive' ||
+    !isTurnAhead(turn, hour)
+  ) {
+    return describeLeg(context, turn, []);
+  }
   const {icon, side} = TURNS[maneuver];
-  const titleName =
-    maneuver === 'straight' || maneuver === 'arrive' ? 'walk' : maneuver;
   return {
     tone: 'turn',
     icon,
-    title: t(`title.${titleName}.${wording}`),
+    title: t(`title.${maneuver}.${wording}`),
     lines: [
-      createDirectionLine(context, hour, side),
+      createDirectionLine(context, hour, t(`side.${side}`)),
       createWordLine(t('line.now')),
     ],
     details: [t('detail.walkOn', {distance: formatDistance(distanceM)})],
@@ -131,36 +131,8 @@ function describeOffRoute(
     icon: TriangleAlert,
     title: t(`title.offRoute.${wayBack ? wording : 'short'}`),
     ...(wayBack
-      ? describePointer(context, wayBack, 'behind', [status])
+      ? describePointer(context, wayBack, t('side.behind'), [status])
       : {lines: [createWordLine(t('line.rerouting'))], details: [status]}),
-  };
-}
-
-/** Without an entrance the place's point can lie indoors, so only its side is given and the dial does not point. */
-function describeDestination(
-  context: DescriptionContext,
-  {hour, side, distanceM}: DestinationPointer,
-  {place, entrance}: GuidancePlan,
-): PointerContent {
-  const {i18n, t} = context;
-  const entranceHour = entrance === null ? null : hour;
-  return {
-    lines: [
-      entranceHour === null
-        ? createWordLine(t(`destinationSide.${side}`))
-        : createDirectionLine(context, entranceHour, side),
-      createDistanceLine(context, distanceM),
-    ],
-    details: [
-      entrance === null
-        ? t('detail.entranceUnknown')
-        : joinPhrases([
-            entrance.label,
-            entrance.stepFree !== null && describeStepAccess(i18n, entrance),
-          ]),
-      describeIndoorLocation(i18n, place),
-    ],
-    dialHour: entranceHour ?? undefined,
   };
 }
 
@@ -172,7 +144,9 @@ export function describeInstruction(
   const {t, wording} = context;
   return match(instruction)
     .returnType<InstructionContent>()
-    .with({kind: 'walk'}, walk => describeWalk(context, walk))
+    .with({kind: 'walk'}, walk =>
+      describeLeg(context, walk, [describeNextStep(context, walk.nextStep)]),
+    )
     .with({kind: 'turn'}, turn => describeTurn(context, turn))
     .with({kind: 'hazard'}, hazard => describeHazard(context, hazard))
     .with({kind: 'off_route'}, offRoute =>
@@ -182,7 +156,7 @@ export function describeInstruction(
       tone: 'turn',
       icon: Undo2,
       title: t(`title.rejoin.${wording}`),
-      ...describePointer(context, pointer, 'behind', []),
+      ...describePointer(context, pointer, t('side.behind'), []),
     }))
     .with({kind: 'away_from_start'}, ({distanceM}) => ({
       tone: 'plain',

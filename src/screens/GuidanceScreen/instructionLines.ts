@@ -1,4 +1,3 @@
-import type {RelativeSide} from '@/guidance/Instruction';
 import {formatSpokenDistance, formatSpokenHour} from '@/speech/spokenUnits';
 
 import type {DescriptionContext, InstructionLine} from './InstructionContent';
@@ -7,14 +6,14 @@ export function createWordLine(text: string): InstructionLine {
   return {text, spokenText: text};
 }
 
-/** Returns the hour, or `side` while the heading is unavailable. */
+/** Returns the hour, or `textWithoutHour` while the heading is unavailable. */
 export function createDirectionLine(
   {i18n, t, wording}: DescriptionContext,
   hour: number | null,
-  side: RelativeSide,
+  textWithoutHour: string,
 ): InstructionLine {
   return hour === null
-    ? createWordLine(t(`side.${side}`))
+    ? createWordLine(textWithoutHour)
     : {
         text: t(`hour.${wording}`, {hour}),
         spokenText: formatSpokenHour(i18n, hour),

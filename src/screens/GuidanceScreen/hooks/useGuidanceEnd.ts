@@ -9,7 +9,7 @@ const ARRIVAL_DISPLAY_MS = 8000;
 
 interface GuidanceEnd {
   isConfirming: boolean;
-  /** Asks first, unless the walker is at the destination. */
+  /** Asks first, unless the walker has arrived or is beside a place without a known entrance. */
   requestEnd(): void;
   cancelEnd(): void;
 }
@@ -19,8 +19,10 @@ export function useGuidanceEnd(view: GuidanceView | null): GuidanceEnd {
   const {announcer, guidance, services} = useAppRuntime();
   const [isEndRequested, setIsEndRequested] = useState(false);
   const hasArrived = view?.state === 'arrived';
-  const isAtDestination =
-    hasArrived || view?.instruction.kind === 'near_destination';
+  const hasFinishedDirecting =
+    hasArrived ||
+    (view?.instruction.kind === 'near_destination' &&
+      view.plan.entrance === null);
 
   useEffect(
     () =>
@@ -31,13 +33,13 @@ export function useGuidanceEnd(view: GuidanceView | null): GuidanceEnd {
   );
 
   const requestEnd = useCallback(() => {
-    if (isAtDestination) {
+    if (hasFinishedDirecting) {
       guidance.end();
     } else {
       announcer.confirm(t('endSheet.title'));
       setIsEndRequested(true);
     }
-  }, [announcer, guidance, isAtDestination, t]);
+  }, [announcer, guidance, hasFinishedDirecting, t]);
 
   return {
     isConfirming: isEndRequested && !hasArrived,

@@ -3,9 +3,9 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import {SCREEN_MARGIN} from '@/theme/spacing';
 import {useTextScale} from '@/theme/useTextScale';
 
-const SCREEN_MARGIN = 16;
 const SHORT_SCREEN_HEIGHT = 700;
 const SHORT_SCREEN_MAX_FONT_SIZE = 64;
 /** These keep the details and the controls visibly below the hour and distance. */
