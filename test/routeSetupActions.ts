@@ -1,4 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {TabNavigator} from '@/navigation/TabNavigator';
+import type {RootStackParamList} from '@/navigation/routes';
 
 import {advanceTime, pressControl} from './renderApp';
 
@@ -17,4 +20,13 @@ export async function openPlace(name: string): Promise<void> {
 export async function openRouteSetup(name: string): Promise<void> {
   await openPlace(name);
   await pressControl('Go here');
+}
+
+/** Opens Route setup without rendering Search and Place detail on the way. */
+export async function navigateToRouteSetup(
+  params: RootStackParamList['RouteSetup'],
+): Promise<void> {
+  const {navigation} = screen.UNSAFE_getByType(TabNavigator).props;
+  act(() => navigation.navigate('RouteSetup', params));
+  await advanceTime(0);
 }

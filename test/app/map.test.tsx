@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
+import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
 import {advanceTime, renderApp} from '../renderApp';
-import {openRouteSetup} from '../routeSetupActions';
+import {navigateToRouteSetup} from '../routeSetupActions';
 
 const HIDDEN = {includeHiddenElements: true};
 
@@ -24,7 +25,7 @@ test('the map is hidden from the screen reader', async () => {
 
 test('with the map off, neither Around nor Route setup mounts it', async () => {
   await renderApp({settings: {mapVisible: false}});
-  await openRouteSetup('Gangnam Library');
+  await navigateToRouteSetup({destination: getSamplePlace('Gangnam Library')});
 
   expect(screen.getByText('130 m')).toBeVisible();
   expect(screen.queryByTestId('map', HIDDEN)).toBeNull();

@@ -9,8 +9,8 @@ import {createSampleBackend} from '../../dev/standIns/backend/createSampleBacken
 import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
 import {advanceTime, pressControl, renderApp} from '../renderApp';
 import {
+  navigateToRouteSetup,
   openPlace,
-  openRouteSetup,
   selectSearchResult,
 } from '../routeSetupActions';
 
@@ -19,15 +19,25 @@ const SPEECH_DURATION_MS = 10_000;
 
 const sampleBackend = createSampleBackend('en');
 
-/** Launches the app with a recorded `fetchRoute`, and without the map, which has its own tests. */
+async function fetchNearbyPlaces(query) {
+  return query.category === 'subway'
+    ? sampleBackend.fetchNearbyPlaces(query)
+    : [];
+}
+
+/** Launches the app with a recorded `fetchRoute`, and without the map and Around's rows, which have their own tests. */
 async function launchApp(options = {}) {
   const fetchRoute = jest.fn(sampleBackend.fetchRoute);
   const app = await renderApp({
     ...options,
     settings: {mapVisible: false},
-    backend: {fetchRoute},
+    backend: {fetchRoute, fetchNearbyPlaces},
   });
   return {...app, fetchRoute};
+}
+
+function openRouteSetup(destinationName) {
+  return navigateToRouteSetup({destination: getSamplePlace(destinationName)});
 }
 
 function getPositionNorth(distanceM) {
@@ -40,6 +50,14 @@ function getStartButton() {
 
 function getRunningPlan(app) {
   return app.runtime.store.get(guidanceViewAtom)?.plan;
+}
+
+/** Applies `changeStep` to each step of every later route. */
+function changeSteps(app, changeStep) {
+  app.fetchRoute.mockImplementation(async request => {
+    const route = await sampleBackend.fetchRoute(request);
+    return {...route, steps: route.steps.map(changeStep)};
+  });
 }
 
 async function expectSpoken(app, text) {
@@ -78,6 +96,17 @@ describe('summary', () => {
     await expectSpoken(app, note);
   });
 
+  test('an inferred sidewalk is shown and spoken', async () => {
+    const note =
+      'Some sidewalks are not on the map. The route assumes one beside the road.';
+    const app = await launchApp();
+    changeSteps(app, step => ({...step, pathKind: 'inferred_sidewalk'}));
+    await openRouteSetup(LIBRARY);
+
+    expect(screen.getByText(note)).toBeVisible();
+    await expectSpoken(app, note);
+  });
+
   test('a request holds only coordinates and the selected entrance id', async () => {
     const app = await launchApp();
     await openRouteSetup(LIBRARY);
@@ -111,9 +140,9 @@ describe('summary', () => {
 describe('refusals', () => {
   test.each([
     ['offline', 'Route unavailable offline'],
-    ['no_route', 'No walking route'],
+    ['no_route', 'No walking route found'],
     ['outside_service_area', 'No guidance here yet'],
-    ['rate_limited', 'Routes are busy right now'],
+    ['rate_limited', 'Route unavailable right now'],
   ])('%s is shown and spoken as "%s"', async (code, title) => {
     const app = await launchApp();
     app.fetchRoute.mockRejectedValue(new BackendError(code, ''));
@@ -132,11 +161,31 @@ describe('refusals', () => {
     expect(app.fetchRoute).not.toHaveBeenCalled();
   });
 
-  test('the route loads by itself when the network returns', async () => {
+  test('the same start and destination are refused without a request', async () => {
     const app = await launchApp();
-    await openPlace(LIBRARY);
-    await app.setConditions({backendMode: 'offline'});
-    await pressControl('Go here');
+    const place = getSamplePlace('Willow Bakery');
+
+    await navigateToRouteSetup({start: place, destination: place});
+
+    await expectSpoken(app, 'Your start and destination are in the same spot.');
+    expect(app.fetchRoute).not.toHaveBeenCalled();
+  });
+
+  test('a retry that fails at once repeats the refusal', async () => {
+    const app = await launchApp();
+    app.fetchRoute.mockRejectedValue(new BackendError('offline', ''));
+    await openRouteSetup(LIBRARY);
+    await advanceTime(SPEECH_DURATION_MS);
+    app.log.clear();
+
+    await pressControl('Try again');
+
+    await expectSpoken(app, 'Route unavailable offline');
+  });
+
+  test('the route loads by itself when the network returns', async () => {
+    const app = await launchApp({backendMode: 'offline'});
+    await openRouteSetup(LIBRARY);
     expect(getStartButton()).toBeDisabled();
 
     await app.setConditions({backendMode: 'normal'});
@@ -230,16 +279,20 @@ describe('position', () => {
 
 describe('custom start', () => {
   async function startAtSkyGarden() {
+    await navigateToRouteSetup({
+      start: getSamplePlace('Sky Garden'),
+      destination: getSamplePlace(LIBRARY),
+    });
+  }
+
+  test('Start here biases the destination search', async () => {
+    const app = await launchApp();
+    const searchPlaces = jest.spyOn(app.services.api, 'searchPlaces');
     await openPlace('Sky Garden');
+
     await pressControl('Start here');
     await pressControl('Find a place');
     await selectSearchResult(LIBRARY);
-  }
-
-  test('biases the destination search', async () => {
-    const app = await launchApp();
-    const searchPlaces = jest.spyOn(app.services.api, 'searchPlaces');
-    await startAtSkyGarden();
 
     const {lat, lon} = getSamplePlace('Sky Garden');
     expect(searchPlaces.mock.lastCall[0]).toEqual({
@@ -321,6 +374,22 @@ describe('Start', () => {
 
     expect(await screen.findByText('Route unavailable offline')).toBeVisible();
     expect(getRunningPlan(app)).toBeUndefined();
+  });
+
+  test('waits for another press if the refreshed route adds a crossing without a crosswalk', async () => {
+    const app = await launchApp();
+    await openRouteSetup(LIBRARY);
+    await advanceTime(SPEECH_DURATION_MS);
+    await app.setConditions({position: getPositionNorth(15)});
+    changeSteps(app, step => ({
+      ...step,
+      crossing: step.crossing && {...step.crossing, kind: 'unmarked'},
+    }));
+
+    await pressControl('Start');
+
+    await expectSpoken(app, 'Crosses a road without a crosswalk.');
+    expect(getStartButton()).toBeEnabled();
   });
 
   test('is canceled by leaving the screen during the refresh', async () => {

@@ -24,6 +24,7 @@ export default {
   },
   summary: {
     spoken: '{{destination}}: {{length}}. {{crosswalks}}, {{stairs}}.',
+    changed: 'The route has changed.',
     crosswalks_one: 'Crosswalk',
     crosswalks_other: 'Crosswalks',
     crosswalkCount_one: '{{count}} crosswalk',
@@ -54,8 +55,8 @@ export default {
       body: 'Pick a saved place, or search near your start.',
     },
     location_blocked: {
-      title: 'Location is off',
-      body: 'Guidance needs your precise location. You can still choose a start and preview the route.',
+      title: 'Precise location needed',
+      body: 'For guidance, turn it on in the system settings. You can still choose a start and preview the route.',
     },
     waiting_for_fix: {
       title: 'Finding your location',
@@ -90,11 +91,11 @@ export default {
       body: 'Finding a route needs the internet. Check your connection and try again.',
     },
     no_route: {
-      title: 'No walking route',
+      title: 'No walking route found',
       body: 'No mapped path joins these two places within the service areas. Try a closer start or another entrance.',
     },
     server_busy: {
-      title: 'Routes are busy right now',
+      title: 'Route unavailable right now',
       body: 'The route service could not answer. Try again in a moment.',
     },
   },
@@ -114,12 +115,6 @@ export default {
     retry: '$t(common:retry)',
     routeFromHere: 'Route from here',
   },
-  speechUnavailable: {
-    no_engine:
-      'This phone has no speech engine, so Gilnoon cannot speak. Install one in the text-to-speech settings.',
-    no_voice:
-      'This phone has no English voice, so Gilnoon cannot speak. Add one in the text-to-speech settings.',
-  },
   picker: {
     title: {start: 'From', destination: 'To'},
     saved: 'Saved places',
@@ -130,7 +125,7 @@ export default {
   steps: {
     title: 'Steps',
     number: 'Step {{number}}',
-    continueFor: 'Continue for {{distance}}.',
+    distanceToNext: '{{distance}} to the next step.',
     readAloud: 'Listen',
     stopReading: 'Stop',
     stopped: 'Stopped reading',

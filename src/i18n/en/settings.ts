@@ -37,10 +37,12 @@ export default {
     label: 'Hear a test phrase',
     phrase:
       "Directions sound like this: 12 o'clock, 25 meters, then turn right.",
+  },
+  speechUnavailable: {
     no_engine:
-      'This phone has no speech engine. Install one in the system settings, under text-to-speech.',
+      'This phone has no speech engine, so Gilnoon cannot speak. Install one in the text-to-speech settings.',
     no_voice:
-      'This phone has no English voice. Download one in the system settings, under text-to-speech.',
+      'This phone has no English voice, so Gilnoon cannot speak. Add one in the text-to-speech settings.',
   },
   patterns: {
     open: 'Try the patterns',

@@ -24,19 +24,15 @@ export default {
   },
   summary: {
     spoken: '{{destination}}까지 {{length}}. {{crosswalks}}, {{stairs}}.',
-    crosswalks_one: '횡단보도',
+    changed: '경로가 바뀌었습니다.',
     crosswalks_other: '횡단보도',
-    crosswalkCount_one: '횡단보도 {{count}}곳',
     crosswalkCount_other: '횡단보도 {{count}}곳',
     stairs: '지도상 계단',
     stairsCount_zero: '지도상 계단 없음',
-    stairsCount_one: '계단 {{count}}곳',
     stairsCount_other: '계단 {{count}}곳',
-    preview_one: '{{count}}단계 미리 보기',
-    preview_other: '{{count}}단계 미리 보기',
+    preview_other: '전체 {{count}}단계 미리 보기',
   },
   note: {
-    unmarkedCrossing_one: '횡단보도 없는 찻길이 {{count}}곳 있습니다.',
     unmarkedCrossing_other: '횡단보도 없는 찻길이 {{count}}곳 있습니다.',
     roadMedian: '$t(place:roadMedianWarning)',
     entranceUnknown:
@@ -45,7 +41,7 @@ export default {
     underground: '지하 구간이 있습니다. 지하에서는 위치를 놓칠 수 있습니다.',
     sharedStreet: '차와 함께 다니는 구간이 있습니다.',
     inferredSidewalk:
-      '지도에 보도가 없는 구간은 차도 옆에 보도가 있다고 보고 안내합니다.',
+      '보도 정보가 없는 구간이 있습니다. 차도 옆에 보도가 있다고 보고 안내합니다.',
   },
   problem: {
     no_destination: {
@@ -53,8 +49,8 @@ export default {
       body: '저장한 장소에서 고르거나 출발지 근처를 검색하세요.',
     },
     location_blocked: {
-      title: '위치가 꺼져 있습니다',
-      body: '길 안내에는 정확한 위치가 필요합니다. 출발지를 고르면 경로를 미리 볼 수 있습니다.',
+      title: '정확한 위치가 필요합니다',
+      body: '길 안내를 쓰려면 휴대폰 설정에서 켜 주세요. 출발지를 고르면 경로를 미리 볼 수 있습니다.',
     },
     waiting_for_fix: {
       title: '위치를 찾고 있습니다',
@@ -89,12 +85,12 @@ export default {
       body: '인터넷 연결을 확인하고 다시 시도하세요.',
     },
     no_route: {
-      title: '걸어갈 길이 없습니다',
-      body: '길 안내 지역 안에서 두 곳을 잇는 길을 찾지 못했습니다. 더 가까운 출발지나 다른 입구를 골라 보세요.',
+      title: '도보 경로를 찾지 못했습니다',
+      body: '두 곳을 잇는 길이 길 안내 지역 지도에 없습니다. 더 가까운 출발지나 다른 입구를 골라 보세요.',
     },
     server_busy: {
-      title: '지금은 요청이 많습니다',
-      body: '경로를 받아 오지 못했습니다. 잠시 뒤에 다시 시도하세요.',
+      title: '지금은 경로를 찾을 수 없습니다',
+      body: '길눈 서버가 응답하지 못했습니다. 잠시 뒤에 다시 시도하세요.',
     },
   },
   caveat: {
@@ -111,13 +107,7 @@ export default {
     chooseDestination: '목적지 찾기',
     seeServiceAreas: '길 안내 지역 보기',
     retry: '$t(common:retry)',
-    routeFromHere: '현재 위치에서 출발',
-  },
-  speechUnavailable: {
-    no_engine:
-      '음성 엔진이 없어 소리로 안내할 수 없습니다. 휴대폰의 텍스트 음성 변환 설정에서 설치해 주세요.',
-    no_voice:
-      '한국어 음성이 없어 소리로 안내할 수 없습니다. 휴대폰의 텍스트 음성 변환 설정에서 추가해 주세요.',
+    routeFromHere: '여기서 출발',
   },
   picker: {
     title: {start: '출발지', destination: '목적지'},
@@ -129,7 +119,7 @@ export default {
   steps: {
     title: '미리 보기',
     number: '{{number}}단계',
-    continueFor: '{{distance}} 이어집니다.',
+    distanceToNext: '다음 단계까지 {{distance}}.',
     readAloud: '읽어 주기',
     stopReading: '그만 읽기',
     stopped: '읽기를 멈췄습니다',

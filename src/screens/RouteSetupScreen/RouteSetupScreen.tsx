@@ -13,6 +13,7 @@ import {useTextScale} from '@/theme/useTextScale';
 
 import {EndpointCard} from './components/EndpointCard';
 import {ProblemView} from './components/ProblemView';
+import {RemedyButton} from './components/RemedyButton';
 import {RouteSkeleton} from './components/RouteSkeleton';
 import {RouteSummary} from './components/RouteSummary';
 import {SpeechNotice} from './components/SpeechNotice';
@@ -39,15 +40,21 @@ export function RouteSetupScreen({
   const {canStart, isStarting, start} = useStartGuidance(plannedRoute);
   useSpokenStatus(endpoints, status, caveat);
 
+  const remedyButton = status.kind === 'problem' && (
+    <RemedyButton
+      problem={status.problem}
+      endpoints={endpoints}
+      variant={isStacked ? 'primary' : 'secondary'}
+      onRetry={plannedRoute.retry}
+    />
+  );
   const result = match(status)
     .with({kind: 'loading'}, () => <RouteSkeleton />)
     .with({kind: 'ready'}, ({plan}) => <RouteSummary plan={plan} />)
     .with({kind: 'problem'}, ({problem}) => (
-      <ProblemView
-        problem={problem}
-        endpoints={endpoints}
-        onRetry={plannedRoute.retry}
-      />
+      <ProblemView problem={problem} endpoints={endpoints}>
+        {!isStacked && remedyButton}
+      </ProblemView>
     ))
     .exhaustive();
   const caveatNotice = status.kind === 'ready' && caveat && (
@@ -67,13 +74,11 @@ export function RouteSetupScreen({
     />
   );
 
-  // From 200% text the card alone fills the screen, so the result comes first and a refusal gets the full height.
+  // From 200% text the card alone fills the screen, so the result comes first and a refusal's remedy replaces Start.
   return (
     <ScreenFrame>
       <ScrollLayout
-        primaryAction={
-          isStacked && status.kind === 'problem' ? null : startButton
-        }>
+        primaryAction={isStacked && remedyButton ? remedyButton : startButton}>
         <BackHeader title={t('title')} />
         <SpeechNotice />
         {isStacked && caveatNotice}

@@ -27,3 +27,14 @@ export function summarizeRoute({steps}: Route): RouteFacts {
     hasSharedStreet: pathKinds.has('shared_street'),
   };
 }
+
+/** A refreshed route with such a crossing needs the walker's attention again. */
+export function addsUnmarkedCrossing(
+  route: Route,
+  previousRoute: Route,
+): boolean {
+  return (
+    summarizeRoute(route).unmarkedCrossingCount >
+    summarizeRoute(previousRoute).unmarkedCrossingCount
+  );
+}

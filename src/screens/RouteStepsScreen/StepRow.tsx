@@ -71,7 +71,9 @@ export function StepRow({step}: {step: Step}): ReactElement {
         {details.length > 0 && <AppText>{details.join('. ')}</AppText>}
         {hasLeg(step) && (
           <AppText color="textMuted">
-            {t('steps.continueFor', {distance: formatDistance(step.distanceM)})}
+            {t('steps.distanceToNext', {
+              distance: formatDistance(step.distanceM),
+            })}
           </AppText>
         )}
       </View>

@@ -9,13 +9,13 @@ export function hasLeg(step: Step): boolean {
   return step.distanceM >= 1;
 }
 
-/** Returns the step as it is spoken: "Step 2. Turn right. Continue for 50 meters." */
+/** Returns the step as it is spoken: "Step 2. Turn right. 50 meters to the next step." */
 export function describeStep(i18n: I18n, step: Step): string {
   return joinSentences([
     i18n.t('routeSetup:steps.number', {number: step.index + 1}),
     step.text,
     hasLeg(step) &&
-      i18n.t('routeSetup:steps.continueFor', {
+      i18n.t('routeSetup:steps.distanceToNext', {
         distance: formatSpokenDistance(i18n, step.distanceM),
       }),
   ]);

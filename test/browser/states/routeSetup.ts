@@ -74,7 +74,7 @@ export default {
   ),
   speechUnavailable: createState(
     LIBRARY,
-    ({t}) => t('routeSetup:speechUnavailable.no_voice'),
+    ({t}) => t('settings:speechUnavailable.no_voice'),
     {speechAvailability: 'no_voice'},
   ),
   outsideServiceAreas: createState(
@@ -106,6 +106,41 @@ export default {
   offline: createBackendState('offline', ({t}) =>
     t('routeSetup:problem.offline.title'),
   ),
+  serverBusy: {
+    async arrange(phone) {
+      await phone.page.evaluate(() => {
+        window.preview.services.api.fetchRoute = () =>
+          Promise.reject(new Error('fetchRoute failed.'));
+      });
+      await phone.openRouteSetup(LIBRARY);
+      await phone.waitForText(phone.t('routeSetup:problem.server_busy.title'));
+    },
+  },
+  inferredSidewalk: {
+    async arrange(phone) {
+      await phone.page.evaluate(() => {
+        const {api} = window.preview.services;
+        const {fetchRoute} = api;
+        api.fetchRoute = async request => {
+          const route = await fetchRoute(request);
+          route.steps[1].pathKind = 'inferred_sidewalk';
+          return route;
+        };
+      });
+      await phone.openRouteSetup(LIBRARY);
+      await phone.waitForText(phone.t('routeSetup:note.inferredSidewalk'));
+    },
+  },
+  samePosition: {
+    async arrange(phone) {
+      await startAt(phone, 'Willow Bakery');
+      await phone.press(phone.t('routeSetup:remedy.chooseDestination'));
+      await pickPlace(phone, 'Willow Bakery');
+      await phone.waitForText(
+        phone.t('routeSetup:problem.same_position.title'),
+      );
+    },
+  },
   noDestination: {
     async arrange(phone) {
       await startAt(phone, LIBRARY);

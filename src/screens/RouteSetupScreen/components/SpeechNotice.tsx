@@ -9,7 +9,7 @@ import {Notice} from './Notice';
 
 /** Warns, on screen and through the screen reader, if the speech engine cannot speak. */
 export function SpeechNotice(): ReactElement | null {
-  const {t} = useTranslation('routeSetup');
+  const {t} = useTranslation('settings');
   const {screenReader} = useServices();
   const availability = useSpeechAvailability();
   const warning =

@@ -16,6 +16,7 @@ import {
   type RouteProblem,
   toRouteProblem,
 } from '../RouteProblem';
+import {addsUnmarkedCrossing} from '../summarizeRoute';
 import {hasUsableFixAtom, usableFixAtom} from '../usableFix';
 
 /** The summary is refetched after a move of this size: above the noise of a usable fix, and about a minute's walk. */
@@ -26,13 +27,14 @@ const START_TOLERANCE_M = 10;
 
 export type RouteStatus =
   | {kind: 'loading'}
-  | {kind: 'problem'; problem: RouteProblem}
+  /** `failureCount` tells a failed retry from the failure before it. */
+  | {kind: 'problem'; problem: RouteProblem; failureCount?: number}
   | {kind: 'ready'; plan: GuidancePlan};
 
 export interface PlannedRoute {
   status: RouteStatus;
   retry(): void;
-  /** Resolves to a plan that begins where the walker is now, or to `null` if `status` now shows a problem. */
+  /** Resolves to a plan that begins where the walker is now, or to `null` if `status` now shows a problem or a new warning. */
   getCurrentPlan(): Promise<GuidancePlan | null>;
 }
 
@@ -94,6 +96,7 @@ export function usePlannedRoute(endpoints: Endpoints): PlannedRoute {
   const {
     data: plan,
     error,
+    errorUpdateCount,
     isFetching,
     refetch,
   } = useQuery({
@@ -119,7 +122,11 @@ export function usePlannedRoute(endpoints: Endpoints): PlannedRoute {
       return {kind: 'problem', problem: 'waiting_for_fix'};
     }
     return error && !isFetching
-      ? {kind: 'problem', problem: toRouteProblem(error)}
+      ? {
+          kind: 'problem',
+          problem: toRouteProblem(error),
+          failureCount: errorUpdateCount,
+        }
       : {kind: 'loading'};
   }
   const status = getStatus();
@@ -146,7 +153,10 @@ export function usePlannedRoute(endpoints: Endpoints): PlannedRoute {
       return shownPlan;
     }
     const result = await refetch();
-    return result.isSuccess ? result.data : null;
+    return result.isSuccess &&
+      !addsUnmarkedCrossing(result.data.route, shownPlan.route)
+      ? result.data
+      : null;
   }
 
   return {status, retry: () => refetch(), getCurrentPlan};

@@ -6,20 +6,23 @@ import {joinSentences} from '@/places/describePlace';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
+import type {Route} from '@gilnoon/domain';
 
 import {type Endpoints, getEndpointPosition} from '../Endpoint';
 import type {RouteProblem} from '../RouteProblem';
 import {describePlan} from '../describePlan';
+import {addsUnmarkedCrossing} from '../summarizeRoute';
 import type {RouteStatus} from './usePlannedRoute';
 import type {StartCaveat} from './useStartCaveat';
 
 interface Announced {
   endpoints: Endpoints;
   statusKey: string;
+  route: Route | null;
   caveatKind: StartCaveat['kind'] | undefined;
 }
 
-/** Speaks each refusal, summary and caveat once, while the screen is focused. A summary that is only refreshed stays silent. */
+/** Speaks each refusal, summary and caveat once, while the screen is focused. A summary that is only refreshed stays silent, unless it adds a crossing without a crosswalk. */
 export function useSpokenStatus(
   endpoints: Endpoints,
   status: RouteStatus,
@@ -30,7 +33,11 @@ export function useSpokenStatus(
   const describeDirection = useLiveDescription();
   const isFocused = useIsFocused();
   const lastAnnounced = useRef<Announced>(null);
-  const statusKey = status.kind === 'problem' ? status.problem : status.kind;
+  const statusKey =
+    status.kind === 'problem'
+      ? `${status.problem}:${status.failureCount}`
+      : status.kind;
+  const route = status.kind === 'ready' ? status.plan.route : null;
   const caveatKind = caveat?.kind;
 
   function describeCaveat(): string | null {
@@ -62,6 +69,16 @@ export function useSpokenStatus(
     if (status.kind === 'ready' && isNewStatus) {
       return joinSentences([describeCaveat(), describePlan(i18n, status.plan)]);
     }
+    if (
+      status.kind === 'ready' &&
+      previous?.route &&
+      addsUnmarkedCrossing(status.plan.route, previous.route)
+    ) {
+      return joinSentences([
+        t('summary.changed'),
+        describePlan(i18n, status.plan),
+      ]);
+    }
     if (status.kind === 'ready' && previous?.caveatKind !== caveatKind) {
       return describeCaveat() ?? t('caveat.cleared');
     }
@@ -70,7 +87,7 @@ export function useSpokenStatus(
 
   const announceChange = useEffectEvent(() => {
     const text = describeChange(lastAnnounced.current);
-    lastAnnounced.current = {endpoints, statusKey, caveatKind};
+    lastAnnounced.current = {endpoints, statusKey, route, caveatKind};
     if (text !== '') {
       announcer.announce(text);
     }
@@ -89,5 +106,5 @@ export function useSpokenStatus(
     if (isFocused) {
       announceChange();
     }
-  }, [isFocused, endpoints, statusKey, caveatKind]);
+  }, [isFocused, endpoints, statusKey, route, caveatKind]);
 }

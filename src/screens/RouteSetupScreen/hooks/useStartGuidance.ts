@@ -49,8 +49,13 @@ export function useStartGuidance({
     }
     let isCanceled = false;
     loadCurrentPlan().then(plan => {
-      if (plan && !isCanceled) {
+      if (isCanceled) {
+        return;
+      }
+      if (plan) {
         guidance.start(plan);
+      } else {
+        setPhase('idle');
       }
     });
     return () => {

@@ -18,7 +18,7 @@ export function SpeechTest(): ReactElement {
       <StatusLine
         icon={VolumeX}
         color="danger"
-        text={t(`speechTest.${availability}`)}
+        text={t(`speechUnavailable.${availability}`)}
       />
     );
   }
