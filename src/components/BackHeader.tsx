@@ -9,12 +9,10 @@ import {ScreenHeading} from './ScreenHeading';
 
 interface BackHeaderProps {
   title?: string;
-  /** Replaces going back in the navigator. */
-  onBack?(): void;
 }
 
 /** The first row of a stacked screen, inside its margins. A title that does not fit moves under the arrow. */
-export function BackHeader({title, onBack}: BackHeaderProps): ReactElement {
+export function BackHeader({title}: BackHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +20,7 @@ export function BackHeader({title, onBack}: BackHeaderProps): ReactElement {
       <IconButton
         icon={ArrowLeft}
         label={t('back')}
-        onPress={onBack ?? navigation.goBack}
+        onPress={navigation.goBack}
         className="-ml-3"
       />
       {title ? (

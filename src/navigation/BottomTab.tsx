@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {AccessiblePressable} from '@/components/AccessiblePressable';
 import {AppText} from '@/components/AppText';
@@ -39,7 +39,8 @@ export function BottomTab({
     <AccessiblePressable
       label={label}
       onPress={onPress}
-      accessibilityRole="tab"
+      // iOS has no trait for `tab`: VoiceOver would not say that it can be pressed.
+      accessibilityRole={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       className="flex-1 items-center gap-0.5 pb-1 pt-2">
       <View

@@ -53,15 +53,16 @@ export function createLocationAccessMonitor({
 }: Dependencies): LocationAccessMonitor {
   const t = i18n.getFixedT(null, 'permission');
   // Android reports a denial as `undetermined`, so only this flag tells it from a first launch.
-  let wasDenied = keyValueStore.getString(DENIAL_KEY) === 'true';
+  // iOS reports it as `denied`, which clears the flag: a later "Ask Next Time" shows the gate.
+  let hasHiddenDenial = keyValueStore.getString(DENIAL_KEY) === 'true';
   let isInSystemSettings = false;
   let cancelRecheck: Unsubscribe | undefined;
 
-  function rememberDenial(isDenied: boolean): void {
-    if (isDenied === wasDenied) {
+  function setHiddenDenial(isDenied: boolean): void {
+    if (isDenied === hasHiddenDenial) {
       return;
     }
-    wasDenied = isDenied;
+    hasHiddenDenial = isDenied;
     try {
       keyValueStore.setString(DENIAL_KEY, String(isDenied));
     } catch {
@@ -69,17 +70,10 @@ export function createLocationAccessMonitor({
     }
   }
 
-  function applyAccess(reportedAccess: LocationAccess): void {
-    const access =
-      reportedAccess === 'undetermined' && wasDenied
-        ? 'denied'
-        : reportedAccess;
+  function applyAccess(access: LocationAccess): void {
     const previousAccess = store.get(locationAccessAtom);
     if (access === previousAccess) {
       return;
-    }
-    if (access !== 'services_off') {
-      rememberDenial(access === 'denied');
     }
     store.set(locationAccessAtom, access);
     if (isBlocked(access)) {
@@ -90,19 +84,23 @@ export function createLocationAccessMonitor({
   }
 
   async function checkAccess(): Promise<void> {
-    applyAccess(await permissions.checkLocationAccess());
+    const access = await permissions.checkLocationAccess();
+    if (access !== 'undetermined') {
+      setHiddenDenial(false);
+    }
+    applyAccess(hasHiddenDenial ? 'denied' : access);
     scheduleRecheck();
   }
 
   async function requestAccess(): Promise<void> {
-    applyAccess(await permissions.requestLocationAccess());
-    scheduleRecheck();
+    setHiddenDenial((await permissions.requestLocationAccess()) === 'denied');
+    await checkAccess();
   }
 
   async function handleForeground(): Promise<void> {
     const isBackFromSettings = isInSystemSettings;
     isInSystemSettings = false;
-    // "Ask every time" in the system settings leaves access undetermined until the app prompts.
+    // On Android, "Ask every time" in the system settings looks like the denial until the app prompts.
     const shouldPrompt =
       isBackFromSettings &&
       (await permissions.checkLocationAccess()) === 'undetermined';

@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 
+import {guidanceViewAtom} from '@/atoms/guidance';
 import {settingsAtom} from '@/atoms/settings';
 import {fetchRouteToPlace} from '@/guidance/fetchRouteToPlace';
 
@@ -8,6 +9,7 @@ import {App} from '../../App';
 import {SAMPLE_POSITIONS} from '../../dev/sampleMap';
 import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
 import {
+  type RenderAppOptions,
   type RenderedApp,
   advanceTime,
   pressControl,
@@ -15,6 +17,11 @@ import {
 } from '../renderApp';
 
 afterEach(() => jest.restoreAllMocks());
+
+/** Around is the costliest screen to render, and its rows have their own tests. */
+function launchApp(options: RenderAppOptions = {}) {
+  return renderApp({...options, backend: {fetchNearbyPlaces: async () => []}});
+}
 
 async function startGuidance(app: RenderedApp) {
   const place = getSamplePlace('Gangnam Library');
@@ -43,7 +50,7 @@ function expectHeader(name: string | RegExp) {
 
 describe('controls', () => {
   test('a press is confirmed aloud', async () => {
-    const app = await renderApp({locationAccess: 'undetermined'});
+    const app = await launchApp({locationAccess: 'undetermined'});
 
     await pressControl('Text size and colors');
 
@@ -51,7 +58,7 @@ describe('controls', () => {
   });
 
   test("the screen reader's focus moves to the heading of a new screen", async () => {
-    const app = await renderApp({isScreenReaderOn: true});
+    const app = await launchApp({isScreenReaderOn: true});
     const moveFocus = jest.spyOn(app.services.screenReader, 'moveFocus');
 
     await pressControl('Settings');
@@ -64,22 +71,32 @@ describe('controls', () => {
 });
 
 describe('location access', () => {
+  /** Only the prompt reports the denial; later checks report `undetermined`. */
+  async function denyAsOnAndroid() {
+    const app = await launchApp({locationAccess: 'undetermined'});
+    jest
+      .spyOn(app.services.permissions, 'requestLocationAccess')
+      .mockResolvedValueOnce('denied');
+    await pressControl('Continue');
+    return app;
+  }
+
   test('the gate does not prompt before Continue', async () => {
-    const app = await renderApp({locationAccess: 'undetermined'});
+    const app = await launchApp({locationAccess: 'undetermined'});
 
     expectHeader('Gilnoon');
     expect(app.log.getTexts('system')).toEqual([]);
   });
 
   test('approximate access gets its own spoken explanation and a settings button', async () => {
-    const app = await renderApp({locationAccess: 'approximate'});
+    const app = await launchApp({locationAccess: 'approximate'});
 
     expect(getSpeech(app)).toContain('Precise location is off');
     expect(screen.getByLabelText('Open system settings')).toBeVisible();
   });
 
   test('access granted in the system settings unblocks Around on return', async () => {
-    const app = await renderApp({locationAccess: 'denied'});
+    const app = await launchApp({locationAccess: 'denied'});
 
     await app.setConditions({isForeground: false, locationAccess: 'granted'});
     await app.setConditions({isForeground: true});
@@ -87,9 +104,12 @@ describe('location access', () => {
     expect(screen.getByLabelText('Where am I')).toBeVisible();
   });
 
-  test('choosing "Ask every time" in the system settings prompts on return', async () => {
-    const app = await renderApp({locationAccess: 'denied'});
-    await pressControl('Open system settings');
+  test('on iOS, "Ask Next Time" after a denial brings the gate back', async () => {
+    const app = await launchApp({
+      locationAccess: 'undetermined',
+      permissionAnswer: 'denied',
+    });
+    await pressControl('Continue');
 
     await app.setConditions({
       isForeground: false,
@@ -97,23 +117,29 @@ describe('location access', () => {
     });
     await app.setConditions({isForeground: true});
 
+    expect(screen.getByLabelText('Continue')).toBeVisible();
+  });
+
+  test('on Android, "Ask every time" after a denial prompts on return from the system settings', async () => {
+    const app = await denyAsOnAndroid();
+    await pressControl('Open system settings');
+
+    await app.setConditions({isForeground: false});
+    await app.setConditions({isForeground: true});
+
     expect(screen.getByLabelText('Where am I')).toBeVisible();
   });
 
   test('a denial that Android later reports as undetermined does not bring the gate back', async () => {
-    const app = await renderApp({
-      locationAccess: 'undetermined',
-      permissionAnswer: 'denied',
-    });
-    await pressControl('Continue');
+    const app = await denyAsOnAndroid();
 
-    await app.restart({locationAccess: 'undetermined'});
+    await app.restart();
 
     expectHeader('Location is off');
   });
 
   test('location services that are switched off and on without leaving the app are noticed', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
 
     await app.setConditions({locationAccess: 'services_off', position: null});
     await advanceTime(11_000);
@@ -130,7 +156,7 @@ describe('location access', () => {
 
 describe('settings', () => {
   test('the other five settings survive a restart', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await pressControl('Settings');
     for (const label of [
       'Map',
@@ -154,7 +180,7 @@ describe('settings', () => {
   });
 
   test("the system's font scale counts only at the first launch", async () => {
-    const app = await renderApp({systemFontScale: 1.5});
+    const app = await launchApp({systemFontScale: 1.5});
 
     const {runtime} = await app.restart({systemFontScale: 2});
 
@@ -162,7 +188,7 @@ describe('settings', () => {
   });
 
   test("a stepper follows the screen reader's increment gesture", async () => {
-    await renderApp();
+    await launchApp();
     await pressControl('Settings');
 
     fireEvent(
@@ -179,7 +205,7 @@ describe('settings', () => {
   });
 
   test('a failed write is shown and spoken, and the change still applies', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await pressControl('Settings');
     jest
       .spyOn(app.services.keyValueStore, 'setString')
@@ -196,7 +222,7 @@ describe('settings', () => {
   });
 
   test('a vibration pattern can be tried', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await pressControl('Settings');
     await pressControl('Try the patterns');
 
@@ -208,7 +234,7 @@ describe('settings', () => {
 
 describe('the Guidance screen', () => {
   test('keeps the screen awake until End is confirmed', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
 
     await pressControl('End');
@@ -220,7 +246,7 @@ describe('the Guidance screen', () => {
   });
 
   test("asks before Android's back button ends guidance", async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await startGuidance(app);
@@ -231,8 +257,25 @@ describe('the Guidance screen', () => {
     expectHeader('End guidance?');
   });
 
+  test('asks before ending a walk that has passed its entrance', async () => {
+    const app = await launchApp();
+    await startGuidance(app);
+    const {store} = app.runtime;
+    const instruction = {
+      kind: 'near_destination',
+      hour: 6,
+      side: 'behind',
+      distanceM: 12,
+    } as const;
+    act(() => store.set(guidanceViewAtom, view => ({...view!, instruction})));
+
+    await pressControl('End');
+
+    expectHeader('End guidance?');
+  });
+
   test('repeats the instruction on a magic tap', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
     await advanceTime(30_000);
     app.log.clear();
@@ -244,7 +287,7 @@ describe('the Guidance screen', () => {
   });
 
   test('counts down to the reroute', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
     await app.leaveRoute(25);
     const getSeconds = () =>
@@ -257,10 +300,17 @@ describe('the Guidance screen', () => {
   });
 
   test('shows the arrival and then returns to Around', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
 
-    await app.walkRoute(124);
+    app.walker.followPolyline(app.getRoute()!.polyline, 124);
+    // One `act` scope renders only the last fix.
+    await act(async () => {
+      while (app.walker.isWalking()) {
+        await jest.advanceTimersByTimeAsync(1000);
+      }
+    });
+    await advanceTime(1000);
     expectHeader('You have arrived');
 
     await advanceTime(8000);
@@ -268,7 +318,7 @@ describe('the Guidance screen', () => {
   });
 
   test('is shown again when Android re-creates the activity', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
 
     screen.unmount();
@@ -279,7 +329,7 @@ describe('the Guidance screen', () => {
   });
 
   test('is offered again after a restart', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await startGuidance(app);
 
     await app.restart();
@@ -291,7 +341,7 @@ describe('the Guidance screen', () => {
 
 test('an unexpected error offers a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const app = await renderApp();
+  const app = await launchApp();
   jest.spyOn(app.services.keepAwake, 'acquire').mockImplementationOnce(() => {
     throw new Error('keepAwake.acquire failed.');
   });

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {useSetting} from '@/hooks/useSetting';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
+import {scaleGraphicSize} from '@/theme/typography';
 import {useTextScale} from '@/theme/useTextScale';
 import {SETTING_RANGES} from '@gilnoon/domain';
 
@@ -18,6 +19,8 @@ type StepperName = keyof typeof SETTING_RANGES;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 /** The widest value, "300%", then fits between the buttons of a 360 pt screen. */
 const MAX_VALUE_FONT_SIZE = 56;
+/** At text scale 1. It grows in small steps, so that the plus button stays under the finger. */
+const VALUE_WIDTH = 132;
 
 function formatNumber(name: StepperName, value: number): string {
   if (name === 'textScale') {
@@ -33,7 +36,7 @@ interface SettingStepperProps {
 export function SettingStepper({name}: SettingStepperProps): ReactElement {
   const {t} = useTranslation('settings');
   const announcer = useAnnouncer();
-  const {isLargeText} = useTextScale();
+  const {textScale} = useTextScale();
   const [value, setValue] = useSetting(name);
   const range = SETTING_RANGES[name];
   const title = t(`${name}.title`);
@@ -78,7 +81,8 @@ export function SettingStepper({name}: SettingStepperProps): ReactElement {
               ),
             )
           }
-          className={`min-h-14 items-center justify-center ${isLargeText ? 'flex-1' : 'w-[132px]'}`}>
+          className="min-h-14 shrink items-center justify-center"
+          style={{width: scaleGraphicSize(VALUE_WIDTH, textScale)}}>
           <AppText variant="title" maxFontSize={MAX_VALUE_FONT_SIZE}>
             {t(`${name}.value`, {value: formatNumber(name, value)})}
           </AppText>

@@ -1,5 +1,5 @@
 export default {
-  tagline: '시계 방향으로 알려 주는 길 안내',
+  tagline: '몇 시 방향인지 알려 주는 길 안내',
   reasons: {
     location: '현재 위치로 주변 시설을 찾고 걸음마다 길을 안내합니다.',
     hazards:
@@ -23,6 +23,6 @@ export default {
   },
   services_off: {
     title: '위치 서비스가 꺼져 있습니다',
-    body: '주변 보기와 길 안내를 쓰려면 휴대폰 설정에서 위치를 켜 주세요. iPhone은 개인정보 보호 및 보안에 있습니다.',
+    body: '주변 보기와 길 안내를 쓰려면 휴대폰 설정에서 위치를 켜 주세요. iPhone에서는 ‘개인정보 보호 및 보안’에서 켭니다.',
   },
 };

@@ -4,7 +4,7 @@ import {type ReactElement, useEffect} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 
-import {isGuidanceRunningAtom} from '@/atoms/guidance';
+import {guidanceViewAtom} from '@/atoms/guidance';
 import {Button} from '@/components/Button';
 import {MessageView} from '@/components/MessageView';
 import {ScreenFrame} from '@/components/ScreenFrame';
@@ -15,7 +15,7 @@ import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 export function ErrorScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation(['common', 'guidance']);
   const {announcer, guidance} = useAppRuntime();
-  const isGuidanceRunning = useAtomValue(isGuidanceRunningAtom);
+  const hasGuidance = useAtomValue(guidanceViewAtom) !== null;
 
   useEffect(() => {
     announcer.announce(`${t('error.title')}. ${t('error.body')}`);
@@ -36,7 +36,7 @@ export function ErrorScreen({resetErrorBoundary}: FallbackProps): ReactElement {
           />
         }
         secondaryActions={
-          isGuidanceRunning && (
+          hasGuidance && (
             <Button
               variant="secondary"
               label={t('guidance:endSheet.end')}

@@ -55,16 +55,19 @@ export function PermissionGateScreen(): ReactElement {
           </>
         }>
         <View className="grow justify-center gap-5 py-2">
-          <Logo />
+          {/* From 200% text, the logo and the tagline would push the reason for the prompt off the screen. */}
+          {!isStacked && <Logo />}
           <View>
             <ScreenHeading
               variant="display"
               maxFontSize={MAX_APP_NAME_FONT_SIZE}>
               {t('common:appName')}
             </ScreenHeading>
-            <AppText variant="heading" color="textMuted">
-              {t('tagline')}
-            </AppText>
+            {!isStacked && (
+              <AppText variant="heading" color="textMuted">
+                {t('tagline')}
+              </AppText>
+            )}
           </View>
           {isStacked && displayButton}
           {REASONS.map(({name, icon}) => (
