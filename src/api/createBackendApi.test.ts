@@ -32,6 +32,12 @@ test('returns the places of a valid reply', async () => {
   expect(await api.fetchNearbyPlaces(NEARBY_QUERY)).toEqual(places);
 });
 
+test('ignores a field that a later server adds', async () => {
+  const place = getSamplePlace('Gangnam Library');
+  interceptRequests(respondWithJson(200, [{...place, phone: '02-000-0000'}]));
+  expect(await api.fetchNearbyPlaces(NEARBY_QUERY)).toEqual([place]);
+});
+
 test('asks for names in the language of the app', async () => {
   const requests = interceptRequests(respondWithJson(200, []));
   await api.fetchNearbyPlaces(NEARBY_QUERY);

@@ -33,5 +33,5 @@ export const isGuidanceRunningAtom = atom(get => {
 /** The plan of a walk that was running when the process last stopped. */
 export const resumablePlanAtom = atom<GuidancePlan | null>(null);
 
-/** The last arrival message, for Around to repeat. Held in memory only and cleared by the next Start. */
-export const arrivalMessageAtom = atom<string | null>(null);
+/** The plan of the last arrival, for Around to point at its entrance. Held in memory only and cleared by the next Start. */
+export const arrivedPlanAtom = atom<GuidancePlan | null>(null);

@@ -1,4 +1,4 @@
-import {arrivalMessageAtom} from '@/atoms/guidance';
+import {arrivedPlanAtom, guidanceViewAtom} from '@/atoms/guidance';
 
 import {
   EAST,
@@ -50,10 +50,11 @@ test('arrival at a place without an entrance says "entrance unknown"', async () 
 test('the arrival message finishes and stays repeatable after the screen has closed', async () => {
   const walk = await startTestWalk(STRAIGHT);
   await walk.walkTo(92);
+  const {plan} = walk.store.get(guidanceViewAtom);
   const stop = jest.spyOn(walk.services.speech, 'stop');
   walk.controller.end();
   expect(stop).not.toHaveBeenCalled();
-  expect(walk.store.get(arrivalMessageAtom)).toBe(walk.getSpeech().at(-1));
+  expect(walk.store.get(arrivedPlanAtom)).toEqual(plan);
 });
 
 test('a walker who stands at the door with a lagging fix hears where it is, once', async () => {

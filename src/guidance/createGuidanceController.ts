@@ -1,5 +1,5 @@
 import {
-  arrivalMessageAtom,
+  arrivedPlanAtom,
   guidanceViewAtom,
   isArrivalSpeakingAtom,
   isGuidanceRunningAtom,
@@ -7,7 +7,6 @@ import {
 } from '@/atoms/guidance';
 import {locationAccessAtom, locationFixAtom} from '@/atoms/position';
 import type {Services} from '@/services/Services';
-import {composeArrival} from '@/speech/phrases/destinationPhrases';
 
 import type {GuidanceController} from './GuidanceController';
 import type {GuidancePlan} from './GuidancePlan';
@@ -43,7 +42,7 @@ export function createGuidanceController(
     session?.dispose();
     isBackgroundRefused = false;
     store.set(resumablePlanAtom, null);
-    store.set(arrivalMessageAtom, null);
+    store.set(arrivedPlanAtom, null);
     store.set(isArrivalSpeakingAtom, false);
     session = createGuidanceSession(
       dependencies,
@@ -99,7 +98,7 @@ export function createGuidanceController(
     storeProgress(state, previousState);
     if (state.routeState === 'arrived' && isRunning(previousState)) {
       store.set(isArrivalSpeakingAtom, true);
-      store.set(arrivalMessageAtom, composeArrival(i18n, state));
+      store.set(arrivedPlanAtom, state.plan);
     }
     if (
       state.routeState === 'ended' &&

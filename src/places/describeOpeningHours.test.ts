@@ -16,6 +16,11 @@ test.each([
     '월요일부터 금요일까지 9시부터 18시 30분까지\n일요일 휴무',
   ],
   ['ko', '정시(05:00 ~ 24:00)', '정시(5시부터 24시까지)'],
+  ['ko', '05:00-익일01:00', '5시부터 다음 날 1시까지'],
+  ['en', '05:00-익일01:00', '5:00 to 1:00 the next day'],
+  ['en', '09:00~18:00, 평일만', '9:00 to 18:00, weekdays only'],
+  ['en', '업무시간', 'During office hours'],
+  ['ko', '영업시작~종료', '영업시간 중'],
   ['ko', 'sunrise-sunset', '일출부터 일몰까지'],
   ['en', 'Summer office hours only', 'Summer office hours only'],
 ])('%s: %s', (language, openingHours, expected) => {

@@ -89,7 +89,13 @@ export function describeStepAccess(i18n: I18n, {stepFree}: Entrance): string {
 /** Returns the side and description, or '' if neither is known. */
 export function describeEntrance(
   i18n: I18n,
-  {side, description}: Entrance,
+  {kind, side, description}: Entrance,
 ): string {
-  return joinPhrases([side && i18n.t(`place:side.${side}`), description]);
+  // In Korean, a bare "north" reads as the direction from the walker.
+  const owner = kind === 'main' || kind === 'door' ? 'building' : 'station';
+  return joinPhrases([
+    side &&
+      i18n.t(`place:sideOf.${owner}`, {side: i18n.t(`place:side.${side}`)}),
+    description,
+  ]);
 }

@@ -1,8 +1,12 @@
-import {skipToken, useQuery} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 
 import {useServices} from '@/runtime/AppRuntimeContext';
-import {API_LIMITS, type Coordinates, type Place} from '@gilnoon/domain';
+import type {Coordinates, Place} from '@gilnoon/domain';
+
+import {getCell} from './geohashCell';
+import {toQueryText} from './toQueryText';
 
 const DEBOUNCE_MS = 250;
 const NO_PLACES: Place[] = [];
@@ -14,49 +18,36 @@ export interface PlaceSearch {
   retry(): void;
 }
 
-interface SearchRequest {
-  text: string;
-  position: Coordinates | null;
-}
-
-/** Fits pasted text to what the server accepts, without splitting a surrogate pair. */
-function toQueryText(fieldText: string): string {
-  return fieldText
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .slice(0, API_LIMITS.maxQueryLength)
-    .replace(/[\uD800-\uDBFF]$/, '');
-}
-
-/** Returns the request for the latest pause in typing. A change of `position` alone makes no new request, so results keep their order. */
-function useDebouncedRequest(
-  text: string,
-  position: Coordinates | null,
-): SearchRequest | null {
+/** Returns `text` once typing has paused, and '' until then. */
+function useDebouncedText(text: string): string {
   const {clock} = useServices();
-  const [request, setRequest] = useState<SearchRequest | null>(null);
-  const commitRequest = useEffectEvent(() => setRequest({text, position}));
+  const [debouncedText, setDebouncedText] = useState('');
   useEffect(
-    () => clock.setTimeout(() => commitRequest(), DEBOUNCE_MS),
+    () => clock.setTimeout(() => setDebouncedText(text), DEBOUNCE_MS),
     [clock, text],
   );
-  return text !== '' && request?.text === text ? request : null;
+  return debouncedText === text ? text : '';
 }
 
-/** Searches as the walker types. A keystroke changes the query key, which aborts the previous request and discards its reply. */
+/**
+ * Searches as the walker types. A keystroke changes the query key, which aborts the previous
+ * request and discards its reply. Results keep their order until `position` enters another cell.
+ */
 export function usePlaceSearch(
   fieldText: string,
-  biasPosition: Coordinates | null,
+  position: Coordinates | null,
 ): PlaceSearch {
   const {api} = useServices();
   const text = toQueryText(fieldText);
-  const request = useDebouncedRequest(text, biasPosition);
+  const debouncedText = useDebouncedText(text);
+  const isFocused = useIsFocused();
   const {data, isError, isFetching, refetch} = useQuery({
-    queryKey: ['search', request],
-    queryFn: request
-      ? ({signal}) => api.searchPlaces(request, signal)
-      : skipToken,
+    queryKey: ['search', debouncedText, position && getCell(position)],
+    queryFn: ({signal}) => api.searchPlaces({text, position}, signal),
+    enabled: isFocused && debouncedText !== '',
     staleTime: Infinity,
+    // The same text typed again is ranked from the current position.
+    gcTime: 0,
   });
 
   const [lastPlaces, setLastPlaces] = useState(NO_PLACES);

@@ -1,22 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
-import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
+import {createSavedPlace} from '../../test/createSavedPlace';
 import {createFakeDatabase} from '../../test/fakes/createFakeDatabase';
 import {createRepositories} from './createRepositories';
-
-function createSavedPlace(name: string) {
-  const place = getSamplePlace(name);
-  return {
-    id: randomUUID(),
-    placeId: place.id,
-    customName: name,
-    lat: place.lat,
-    lon: place.lon,
-    category: place.category,
-    createdAt: '2027-01-09T09:00:00.000Z',
-    place,
-  };
-}
 
 const library = createSavedPlace('Gangnam Library');
 let database;

@@ -42,6 +42,7 @@ async function serveSampleMap(request): Promise<void> {
 function renderWithHttpClient() {
   const {clock} = createFakePhone().services;
   return renderApp({
+    settings: {mapVisible: false},
     backend: createBackendApi({baseUrl: SERVER_URL, language: 'en', clock}),
   });
 }
@@ -77,7 +78,9 @@ test.each(COMMON_FAULTS)(
     await pressControl(/^Gangnam Library,/);
     await pressControl('Go here');
     await expectSpeech(
-      code === 'offline' ? 'Route unavailable offline' : 'Routes are busy',
+      code === 'offline'
+        ? 'Route unavailable offline'
+        : 'Route unavailable right now',
     );
   },
 );

@@ -1,11 +1,16 @@
 export default {
   locating: 'Finding your location',
   locatingDetail: 'This is quickest outdoors, away from tall buildings.',
-  insideArea: 'In the {{area}} service area',
-  insideAreaShort: '{{area}} service area',
-  outsideAreas: 'Outside the service areas',
-  outsideAreasLabel:
-    'Outside the service areas, so no guidance here. See service areas',
+  insideArea: {
+    full: 'In the {{area}} service area',
+    short: '{{area}} service area',
+    shortest: 'In area',
+  },
+  outsideAreas: {
+    full: 'Outside the service areas',
+    short: 'Out of area',
+    label: 'Outside the service areas, so no guidance here. See service areas',
+  },
   category: 'Category',
   categoryButton: 'Category: {{category}}',
   refresh: 'Refresh',
@@ -21,6 +26,7 @@ export default {
   ageHours: '{{hours}}\u00A0h',
   whereAmI: {
     button: 'Where am I',
+    pending: 'Looking it up',
     street: 'Near {{street}}',
     landmarkOnly: 'Nearest landmark',
     nothing: 'No named street or landmark nearby',
@@ -28,7 +34,9 @@ export default {
     dismiss: 'Close Where am I',
   },
   arrival: {
-    heading: 'Last arrival',
+    heading: 'Arrived',
+    headingNamed: 'Arrived at {{name}}',
+    message: 'You have arrived',
     repeat: 'Repeat',
     repeatLabel: 'Repeat the arrival message',
     dismiss: 'Close the arrival message',

@@ -12,9 +12,9 @@ export default {
   resultCount_other: '검색 결과 {{count}}곳',
   resultOrder_other: '검색 결과 {{count}}곳, 정확도순',
   noResults: '검색 결과가 없습니다',
-  noResultsDetail: '철자를 확인하거나 더 짧게 입력해 보세요.',
+  noResultsDetail: '잘못 쓴 글자가 없는지 확인하거나 더 짧게 입력해 보세요.',
   unavailable: '검색할 수 없습니다',
   unavailableDetail:
     '인터넷 연결을 확인하세요. 저장한 장소는 그대로 쓸 수 있습니다.',
-  lastResults: '마지막 검색 결과입니다.',
+  lastResults: '아래는 이전 검색 결과입니다.',
 };

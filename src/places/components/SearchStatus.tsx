@@ -7,6 +7,7 @@ import {AppText} from '@/components/AppText';
 import {MessageView} from '@/components/MessageView';
 import {SkeletonRows} from '@/components/SkeletonRows';
 import {useStatusAnnouncement} from '@/hooks/useStatusAnnouncement';
+import {useTextScale} from '@/theme/useTextScale';
 
 import type {PlaceSearch} from '../usePlaceSearch';
 import {UnavailableCard} from './UnavailableCard';
@@ -20,6 +21,7 @@ export function SearchStatus({
   search: {status, places, retry},
 }: SearchStatusProps): ReactElement | null {
   const {t} = useTranslation('search');
+  const {isLargeText} = useTextScale();
   const count = places.length;
   useStatusAnnouncement(
     match({status, count})
@@ -51,7 +53,9 @@ export function SearchStatus({
     ))
     .otherwise(() => (
       <AppText variant="caption" color="textMuted">
-        {status === 'searching' ? t('searching') : t('resultOrder', {count})}
+        {status === 'searching'
+          ? t('searching')
+          : t(isLargeText ? 'resultCount' : 'resultOrder', {count})}
       </AppText>
     ));
 }

@@ -1,6 +1,3 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import Flag from 'lucide-react-native/icons/flag';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,14 +5,12 @@ import {View} from 'react-native';
 
 import {BackHeader} from '@/components/BackHeader';
 import {Button} from '@/components/Button';
-import {ButtonPair} from '@/components/ButtonPair';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScrollLayout} from '@/components/ScrollLayout';
 import type {RootScreenProps} from '@/navigation/routes';
 import {SensorStatus} from '@/places/components/SensorStatus';
-import {WriteFailure} from '@/places/components/WriteFailure';
-import {useSavedPlaceActions} from '@/places/useSavedPlaceActions';
 import {useSavedPlaces} from '@/places/useSavedPlaces';
+import {useTextScale} from '@/theme/useTextScale';
 
 import {EntranceSection} from './components/EntranceSection';
 import {ListenButton} from './components/ListenButton';
@@ -23,6 +18,8 @@ import {PlaceDirection} from './components/PlaceDirection';
 import {PlaceFacts} from './components/PlaceFacts';
 import {PlaceHeading} from './components/PlaceHeading';
 import {RoadMedianWarning} from './components/RoadMedianWarning';
+import {SecondaryActions} from './components/SecondaryActions';
+import {useOrderedEntrances} from './hooks/useOrderedEntrances';
 
 export function PlaceInfoScreen({
   navigation,
@@ -30,10 +27,15 @@ export function PlaceInfoScreen({
 }: RootScreenProps<'PlaceInfo'>): ReactElement {
   const {place} = route.params;
   const {t} = useTranslation('place');
+  const {isStacked} = useTextScale();
+  const entrances = useOrderedEntrances(place);
   const savedPlace = useSavedPlaces().data?.find(
     ({placeId}) => placeId === place.id,
   );
-  const {savePlace, deletePlace, failureMessage} = useSavedPlaceActions();
+  // From 200% text these scroll. They precede the entrances, of which a station has a dozen.
+  const secondaryActions = (
+    <SecondaryActions place={place} savedPlace={savedPlace} />
+  );
   return (
     <ScreenFrame>
       <ScrollLayout
@@ -46,42 +48,18 @@ export function PlaceInfoScreen({
             }
           />
         }
-        secondaryActions={
-          <>
-            <ButtonPair>
-              <Button
-                variant="secondary"
-                icon={Flag}
-                label={t('startHere')}
-                className="px-1.5"
-                onPress={() =>
-                  navigation.navigate('RouteSetup', {start: place})
-                }
-              />
-              <Button
-                variant="secondary"
-                icon={savedPlace ? BookmarkCheck : Bookmark}
-                label={t(savedPlace ? 'unsave' : 'save')}
-                text={t(savedPlace ? 'saved' : 'save')}
-                confirmation={null}
-                onPress={() =>
-                  savedPlace ? deletePlace(savedPlace) : savePlace(place)
-                }
-              />
-            </ButtonPair>
-            <WriteFailure message={failureMessage} />
-          </>
-        }>
+        secondaryActions={!isStacked && secondaryActions}>
         <View className="flex-row flex-wrap items-center justify-between">
           <BackHeader />
-          <ListenButton place={place} />
+          <ListenButton place={place} entrances={entrances} />
         </View>
         <PlaceHeading place={place} savedName={savedPlace?.customName} />
+        {place.isInRoadMedian && <RoadMedianWarning />}
         <PlaceDirection place={place} />
         <SensorStatus />
-        {place.isInRoadMedian && <RoadMedianWarning />}
+        {isStacked && secondaryActions}
         <PlaceFacts place={place} />
-        <EntranceSection place={place} />
+        <EntranceSection place={place} entrances={entrances} />
       </ScrollLayout>
     </ScreenFrame>
   );

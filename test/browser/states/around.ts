@@ -62,7 +62,7 @@ export default {
   },
   outsideServiceAreas: {
     conditions: {position: SAMPLE_POSITIONS.busan},
-    arrange: phone => phone.waitForText(phone.t('around:outsideAreas')),
+    arrange: phone => phone.waitForText(phone.t('around:outsideAreas.full')),
   },
   headingUnavailable: {
     conditions: {headingDeg: null},
@@ -88,6 +88,13 @@ export default {
       await phone.getByLabel(phone.t('around:whereAmI.dismiss')).waitFor();
     },
   },
+  whereAmIPending: {
+    conditions: {backendMode: 'slow'},
+    async arrange(phone) {
+      await phone.press(phone.t('around:whereAmI.button'));
+      await phone.waitForText(phone.t('around:whereAmI.pending'));
+    },
+  },
   whereAmIOffline: {
     async arrange(phone) {
       await waitForCafes(phone);
@@ -108,7 +115,7 @@ export default {
       await phone.startGuidance('Gangnam Library');
       await phone.walkRoute();
       await phone.press(phone.t('guidance:controls.done'));
-      await phone.waitForText(phone.t('around:arrival.heading'));
+      await phone.waitForText(phone.t('around:arrival.repeat'));
     },
   },
 } satisfies ScreenStates;

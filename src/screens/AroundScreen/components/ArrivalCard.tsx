@@ -1,44 +1,93 @@
-import {useAtom} from 'jotai';
 import Flag from 'lucide-react-native/icons/flag';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {arrivalMessageAtom} from '@/atoms/guidance';
-import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {StatusLine} from '@/components/StatusLine';
+import type {GuidancePlan} from '@/guidance/GuidancePlan';
+import {PlaceRow} from '@/places/components/PlaceRow';
+import {
+  describeSituation,
+  joinPhrases,
+  joinSentences,
+} from '@/places/describePlace';
+import {useLiveDescription} from '@/places/useLiveDescription';
+import {useOpenPlace} from '@/places/useOpenPlace';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
+import type {Place} from '@gilnoon/domain';
 
 import {DismissibleCard} from './DismissibleCard';
 
-/** The message was composed for speech, with spaces at which a line could break inside "2 o'clock". */
-function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
+interface ArrivalCardProps {
+  plan: GuidancePlan;
+  onDismiss(): void;
 }
 
-export function ArrivalCard(): ReactElement | null {
-  const {t} = useTranslation('around');
-  const announcer = useAnnouncer();
-  const [message, setMessage] = useAtom(arrivalMessageAtom);
-  if (message === null) {
-    return null;
+/** Returns the point at which the walk ended, as a row: the entrance, or the place if it has none. */
+function toArrivalTarget({place, entrance}: GuidancePlan): Place {
+  if (!entrance) {
+    return place;
   }
+  const {label: name, lat, lon} = entrance;
+  return {...place, name, lat, lon, entrances: []};
+}
+
+/** Keeps pointing at the entrance after an arrival, because the spoken clock hour is wrong once the walker turns. */
+export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
+  const {t, i18n} = useTranslation(['around', 'place']);
+  const announcer = useAnnouncer();
+  const openPlace = useOpenPlace();
+  const describeDirection = useLiveDescription();
+  const target = useMemo(() => toArrivalTarget(plan), [plan]);
+  const {place, entrance} = plan;
+  const note = joinPhrases([
+    entrance === null && t('place:entrance.unknown'),
+    entrance?.stepFree === false && t('place:entrance.hasSteps'),
+  ]);
+
+  function repeatArrival(): void {
+    announcer.announce(
+      joinSentences([
+        t('arrival.message'),
+        joinPhrases([
+          target.name,
+          describeDirection(target),
+          describeSituation(i18n, place),
+          note,
+        ]),
+      ]),
+    );
+  }
+
   return (
     <DismissibleCard
       headingElement={
-        <StatusLine icon={Flag} text={t('arrival.heading')} color="success" />
+        <StatusLine
+          icon={Flag}
+          text={
+            entrance
+              ? t('arrival.headingNamed', {name: place.name})
+              : t('arrival.heading')
+          }
+          color="success"
+        />
       }
       dismissLabel={t('arrival.dismiss')}
-      onDismiss={() => setMessage(null)}>
-      <AppText>{joinNumbersToUnits(message)}</AppText>
+      onDismiss={onDismiss}>
+      <PlaceRow
+        place={target}
+        note={note}
+        onPress={() => openPlace(place)}
+        className="mt-1 border-b-0 border-t"
+      />
       <Button
         icon={Volume2}
         label={t('arrival.repeatLabel')}
         text={t('arrival.repeat')}
         confirmation={null}
-        onPress={() => announcer.announce(message)}
-        className="mb-2 mt-3"
+        onPress={repeatArrival}
+        className="mb-2"
       />
     </DismissibleCard>
   );

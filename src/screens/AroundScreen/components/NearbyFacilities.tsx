@@ -1,10 +1,13 @@
+import {useAtom, useSetAtom} from 'jotai';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
+import {arrivedPlanAtom} from '@/atoms/guidance';
 import {SurroundingsMap} from '@/map/SurroundingsMap';
 import {PlaceRow} from '@/places/components/PlaceRow';
 import {RowList} from '@/places/components/RowList';
 import {SensorStatus} from '@/places/components/SensorStatus';
+import {listOriginAtom} from '@/places/listOrigin';
 import {useFacilities} from '@/places/useFacilities';
 import {useOpenPlace} from '@/places/useOpenPlace';
 import {useTextScale} from '@/theme/useTextScale';
@@ -23,14 +26,17 @@ export function NearbyFacilities(): ReactElement {
   const [category, setCategory] = useState<FacilityCategory>('cafe');
   const facilities = useFacilities(category);
   const requestSummary = useFacilityAnnouncements(facilities);
+  const resetListOrigin = useSetAtom(listOriginAtom);
+  const [arrivedPlan, setArrivedPlan] = useAtom(arrivedPlanAtom);
   const openPlace = useOpenPlace();
   const {isLargeText, isStacked} = useTextScale();
   const CategoryPicker = isLargeText ? CategoryMenu : CategoryChips;
-  // From 200% text the map follows the category button, which it would push off the screen.
+  // From 200% text the map follows the list, whose first row it would push off the screen.
   const map = <SurroundingsMap places={facilities.places} />;
 
   function selectCategory(newCategory: FacilityCategory): void {
     setCategory(newCategory);
+    resetListOrigin();
     requestSummary();
   }
 
@@ -48,7 +54,12 @@ export function NearbyFacilities(): ReactElement {
       headerElement={
         <View className="gap-3 px-4 py-2">
           <AroundHeader />
-          <ArrivalCard />
+          {arrivedPlan && (
+            <ArrivalCard
+              plan={arrivedPlan}
+              onDismiss={() => setArrivedPlan(null)}
+            />
+          )}
           {facilities.status !== 'locating' && (
             <>
               <ServiceAreaBanner />
@@ -57,7 +68,6 @@ export function NearbyFacilities(): ReactElement {
                 selectedCategory={category}
                 onSelect={selectCategory}
               />
-              {isStacked && map}
               <SensorStatus />
             </>
           )}
@@ -67,12 +77,13 @@ export function NearbyFacilities(): ReactElement {
         </View>
       }
       footerElement={
-        <View className="grow px-4 pb-3">
+        <View className="grow gap-3 px-4 pb-3">
           <FacilityListFooter
             facilities={facilities}
             category={category}
             onRefresh={refreshList}
           />
+          {isStacked && map}
         </View>
       }
     />

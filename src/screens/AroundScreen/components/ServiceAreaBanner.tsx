@@ -9,6 +9,7 @@ import {View} from 'react-native';
 
 import {locationFixAtom} from '@/atoms/position';
 import {AccessiblePressable} from '@/components/AccessiblePressable';
+import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {StatusLine} from '@/components/StatusLine';
 import {useTextScale} from '@/theme/useTextScale';
@@ -19,31 +20,46 @@ const serviceAreaAtom = atom(get => {
   return fix && findServiceArea(fix);
 });
 
-/** Render it only once there is a position. */
+/** Render it only once there is a position. From 200% text it takes one line, and its label keeps the full sentence. */
 export function ServiceAreaBanner(): ReactElement {
   const {t, i18n} = useTranslation('around');
   const navigation = useNavigation();
   const {isLargeText, isStacked} = useTextScale();
   const area = useAtomValue(serviceAreaAtom);
   if (area) {
-    const name = i18n.language === 'ko' ? area.name : area.nameEn;
+    const values = {area: i18n.language === 'ko' ? area.name : area.nameEn};
+    const textLength = isStacked ? 'shortest' : isLargeText ? 'short' : 'full';
     return (
-      <StatusLine
-        icon={CircleCheck}
-        text={t(isLargeText ? 'insideAreaShort' : 'insideArea', {area: name})}
-        color="success"
-      />
+      <View accessible accessibilityLabel={t('insideArea.full', values)}>
+        <StatusLine
+          icon={CircleCheck}
+          text={t(`insideArea.${textLength}`, values)}
+          color="success"
+        />
+      </View>
     );
   }
   return (
     <AccessiblePressable
-      label={t('outsideAreasLabel')}
+      label={t('outsideAreas.label')}
       onPress={() => navigation.navigate('ServiceAreas')}
       className="flex-row items-center gap-2 rounded-card bg-surface px-4 py-2">
-      <View className="flex-1">
-        <StatusLine icon={MapPinOff} text={t('outsideAreas')} color="text" />
-      </View>
-      {!isStacked && <Icon glyph={ChevronRight} color="textMuted" />}
+      {isStacked ? (
+        <AppText variant="label" className="flex-1">
+          {t('outsideAreas.short')}
+        </AppText>
+      ) : (
+        <>
+          <View className="flex-1">
+            <StatusLine
+              icon={MapPinOff}
+              text={t('outsideAreas.full')}
+              color="text"
+            />
+          </View>
+          <Icon glyph={ChevronRight} color="textMuted" />
+        </>
+      )}
     </AccessiblePressable>
   );
 }

@@ -1,6 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Locate from 'lucide-react-native/icons/locate';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {P, match} from 'ts-pattern';
 
 import {AppText} from '@/components/AppText';
 import {StatusLine} from '@/components/StatusLine';
@@ -24,35 +26,31 @@ export function WhereAmICard({
   const {t, i18n} = useTranslation('around');
   const openPlace = useOpenPlace();
 
-  function renderHeading(): ReactElement {
-    if (answer === 'failed') {
-      return (
-        <StatusLine
-          icon={CloudOff}
-          text={t('whereAmI.failed')}
-          color="danger"
-        />
-      );
-    }
-    if (answer.isSavedData) {
-      return <StatusLine icon={CloudOff} text={t('savedData')} />;
-    }
-    if (answer.street) {
-      return <StreetHeading street={answer.street} />;
-    }
-    return (
+  const headingElement = match(answer)
+    .with('pending', () => (
+      <StatusLine icon={Locate} text={t('whereAmI.pending')} />
+    ))
+    .with('failed', () => (
+      <StatusLine icon={CloudOff} text={t('whereAmI.failed')} color="danger" />
+    ))
+    .with({isSavedData: true}, () => (
+      <StatusLine icon={CloudOff} text={t('savedData')} />
+    ))
+    .with({street: P.nonNullable}, ({street}) => (
+      <StreetHeading street={street} />
+    ))
+    .otherwise(({landmark}) => (
       <AppText variant="label">
-        {t(answer.landmark ? 'whereAmI.landmarkOnly' : 'whereAmI.nothing')}
+        {t(landmark ? 'whereAmI.landmarkOnly' : 'whereAmI.nothing')}
       </AppText>
-    );
-  }
+    ));
 
   return (
     <DismissibleCard
-      headingElement={renderHeading()}
+      headingElement={headingElement}
       dismissLabel={t('whereAmI.dismiss')}
       onDismiss={onDismiss}>
-      {answer !== 'failed' && answer.landmark && (
+      {typeof answer === 'object' && answer.landmark && (
         <PlaceRow
           place={answer.landmark}
           note={describeAmbiguousCategory(i18n, answer.landmark)}

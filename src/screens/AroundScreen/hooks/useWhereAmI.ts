@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {match} from 'ts-pattern';
 
 import {
   headingDegAtom,
@@ -22,7 +23,7 @@ import {type Coordinates, getDistanceM} from '@gilnoon/domain';
 const ANSWER_RANGE_M = 50;
 
 export interface WhereAmI {
-  answer: Whereabouts | 'failed' | null;
+  answer: Whereabouts | 'pending' | 'failed' | null;
   ask(): void;
   dismiss(): void;
 }
@@ -32,20 +33,22 @@ export function useWhereAmI(): WhereAmI {
   const {services, repositories, store} = useAppRuntime();
   const announce = useAnnounceIfVisible();
   const describeDirection = useLiveDescription();
-  const {data, isError, variables, mutate, reset} = useMutation({
+  const {data, status, variables, mutate, reset} = useMutation({
     mutationFn: (position: Coordinates) =>
       findWhereabouts(services.api, repositories, position),
   });
 
+  // A pending request is not reset, because its answer would never be spoken.
+  const askedAt = status === 'pending' ? undefined : variables;
   useEffect(
     () =>
       store.sub(locationFixAtom, () => {
         const fix = store.get(locationFixAtom);
-        if (fix && variables && getDistanceM(fix, variables) > ANSWER_RANGE_M) {
+        if (fix && askedAt && getDistanceM(fix, askedAt) > ANSWER_RANGE_M) {
           reset();
         }
       }),
-    [store, variables, reset],
+    [store, askedAt, reset],
   );
 
   function describeAnswer({
@@ -73,7 +76,10 @@ export function useWhereAmI(): WhereAmI {
   }
 
   return {
-    answer: isError ? 'failed' : (data ?? null),
+    answer: match(status)
+      .with('pending', () => 'pending' as const)
+      .with('error', () => 'failed' as const)
+      .otherwise(() => data ?? null),
     ask() {
       const fix = store.get(locationFixAtom);
       if (!fix) {

@@ -5,24 +5,23 @@ import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
-import {
-  describeEntrance,
-  describeStepAccess,
-  joinPhrases,
-} from '@/places/describePlace';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
-import type {Place} from '@gilnoon/domain';
+import type {Entrance, Place} from '@gilnoon/domain';
 
-import {listPlaceFacts} from '../listPlaceFacts';
+import {describePlaceAloud} from '../describePlaceAloud';
 
 interface ListenButtonProps {
   place: Place;
+  entrances: Entrance[];
 }
 
 /** Reads the whole screen aloud. Leaving the screen stops it. */
-export function ListenButton({place}: ListenButtonProps): ReactElement {
-  const {t, i18n} = useTranslation(['place', 'common']);
+export function ListenButton({
+  place,
+  entrances,
+}: ListenButtonProps): ReactElement {
+  const {t, i18n} = useTranslation('place');
   const announcer = useAnnouncer();
   const describeDirection = useLiveDescription();
   const [isReading, setIsReading] = useState(false);
@@ -32,30 +31,18 @@ export function ListenButton({place}: ListenButtonProps): ReactElement {
       if (!isReading) {
         return undefined;
       }
-      const category = t(`common:category.${place.category}`);
-      const texts = [
-        joinPhrases([
-          place.name,
-          place.category !== 'other' && category !== place.name && category,
-          describeDirection(place),
-        ]),
-        ...(place.isInRoadMedian ? [t('roadMedianWarning')] : []),
-        ...listPlaceFacts(i18n, place).map(({spokenText}) => spokenText),
-        ...(place.entrances.length === 0 ? [t('entrance.unknown')] : []),
-        ...place.entrances.map(entrance =>
-          joinPhrases([
-            entrance.label,
-            describeEntrance(i18n, entrance),
-            describeStepAccess(i18n, entrance),
-          ]),
-        ),
-      ];
+      const texts = describePlaceAloud(
+        i18n,
+        place,
+        entrances,
+        describeDirection(place),
+      );
       const stopReading = announcer.readAloud(texts, () => setIsReading(false));
       return () => {
         stopReading();
         setIsReading(false);
       };
-    }, [announcer, describeDirection, i18n, isReading, place, t]),
+    }, [announcer, describeDirection, entrances, i18n, isReading, place]),
   );
 
   return (

@@ -7,7 +7,7 @@ import {ClockDial} from '@/components/ClockDial';
 import {useFormatters} from '@/i18n/useFormatters';
 import {describeSettledMeasurement} from '@/places/describePlace';
 import {useMeasurement} from '@/places/useMeasurement';
-import {scaleGraphicSize} from '@/theme/typography';
+import {mergeClasses} from '@/theme/mergeClasses';
 import {useTextScale} from '@/theme/useTextScale';
 import type {Place} from '@gilnoon/domain';
 
@@ -23,29 +23,39 @@ export function PlaceDirection({
 }: PlaceDirectionProps): ReactElement | null {
   const {t, i18n} = useTranslation('place');
   const {formatHour, formatDistance} = useFormatters();
-  const {textScale, isStacked} = useTextScale();
+  const {isStacked} = useTextScale();
   const measurement = useMeasurement(place);
   if (!measurement) {
     return null;
   }
   const {hour, distanceM, exitLabel} = measurement;
+  const hourElement = hour !== null && (
+    <AppText variant="title">{formatHour(hour)}</AppText>
+  );
+  const exitElement = exitLabel !== null && (
+    <AppText color="textMuted">{t('toExit', {label: exitLabel})}</AppText>
+  );
+  // From 200% text, only the distance fits beside the dial.
   return (
     <View
       accessible
-      accessibilityLabel={describeSettledMeasurement(i18n, measurement)}
-      className={
-        isStacked ? 'flex-col-reverse gap-2' : 'flex-row items-center gap-5'
-      }>
-      <ClockDial hour={hour} size={scaleGraphicSize(DIAL_SIZE, textScale)} />
-      <View className="shrink">
-        {hour !== null && <AppText variant="title">{formatHour(hour)}</AppText>}
-        <AppText variant="title" color="textMuted">
-          {formatDistance(distanceM)}
-        </AppText>
-        {exitLabel !== null && (
-          <AppText color="textMuted">{t('toExit', {label: exitLabel})}</AppText>
-        )}
+      accessibilityLabel={describeSettledMeasurement(i18n, measurement)}>
+      {isStacked && hourElement}
+      <View
+        className={mergeClasses(
+          'flex-row items-center',
+          isStacked ? 'flex-wrap gap-x-3' : 'gap-5',
+        )}>
+        <ClockDial hour={hour} size={DIAL_SIZE} />
+        <View className="shrink">
+          {!isStacked && hourElement}
+          <AppText variant="title" color="textMuted">
+            {formatDistance(distanceM)}
+          </AppText>
+          {!isStacked && exitElement}
+        </View>
       </View>
+      {isStacked && exitElement}
     </View>
   );
 }
