@@ -4,27 +4,24 @@ import {type Client, DatabaseError} from 'pg';
 
 import {UserError} from '../UserError';
 
-const REQUIRED_EXTENSIONS = {postgis: 'PostGIS', pg_trgm: 'pg_trgm'};
 const SILENT_LOGGER = {info() {}, warn() {}, error() {}};
 
-async function createExtensions(client: Client): Promise<void> {
-  for (const [extension, displayName] of Object.entries(REQUIRED_EXTENSIONS)) {
-    try {
-      await client.query(`CREATE EXTENSION IF NOT EXISTS ${extension}`);
-    } catch (error) {
-      if (!(error instanceof DatabaseError)) {
-        throw error;
-      }
-      throw new UserError(
-        `The database at DATABASE_URL lacks ${displayName} (${error.message}). Install it on that server and run "CREATE EXTENSION ${extension}" as a superuser.`,
-      );
+async function createPostgisExtension(client: Client): Promise<void> {
+  try {
+    await client.query('CREATE EXTENSION IF NOT EXISTS postgis');
+  } catch (error) {
+    if (!(error instanceof DatabaseError)) {
+      throw error;
     }
+    throw new UserError(
+      `The database at DATABASE_URL lacks PostGIS (${error.message}). Install it on that server and run "CREATE EXTENSION postgis" as a superuser.`,
+    );
   }
 }
 
-/** Creates the required extensions and applies the pending migrations in one transaction. */
+/** Creates the PostGIS extension and applies the pending migrations in one transaction. */
 export async function migrate(client: Client): Promise<void> {
-  await createExtensions(client);
+  await createPostgisExtension(client);
   await runner({
     dbClient: client,
     dir: path.join(__dirname, 'migrations'),
