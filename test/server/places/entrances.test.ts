@@ -5,7 +5,13 @@ import {
   getPosition,
 } from './placeMap';
 
-const SCENE = {station: 0, doors: 2000, survey: 4000, noDoors: 6000};
+const SCENE = {
+  station: 0,
+  doors: 2000,
+  survey: 4000,
+  noDoors: 6000,
+  labels: 8000,
+};
 const map = createMap();
 
 map.addNode(SCENE.station, 0, {
@@ -39,6 +45,16 @@ map.addNode(SCENE.station, -100, {
   ...exit,
   description: '솔숲역 3번 출구 (공사중)',
 });
+map.addNode(SCENE.station + 500, 60, {
+  ...exit,
+  ref: '1',
+  description: '솔밭역 (별빛몰 1번출구)',
+});
+map.addNode(SCENE.station + 500, -60, {
+  ...exit,
+  ref: '1',
+  description: '솔밭역 1번출구 (별빛몰 7번출구)',
+});
 map.addNode(SCENE.station + 50, -50, {highway: 'elevator'});
 map.addNode(SCENE.station, 70, {amenity: 'toilets', layer: '-1'});
 map.addSquare(SCENE.station - 100, 50, {building: 'yes'});
@@ -61,6 +77,7 @@ map.addSquare(SCENE.doors, 0, {building: 'yes'}, [
   {entrance: 'emergency'},
   {entrance: 'service'},
   {entrance: 'exit'},
+  {entrance: 'yes', ref: '하역장 입구'},
   {entrance: 'yes', access: 'private'},
 ]);
 map.addNode(SCENE.doors, 0, {amenity: 'cafe', name: '달빛커피'});
@@ -79,6 +96,16 @@ map.addSquare(SCENE.noDoors, 0, {
   amenity: 'cafe',
   name: '햇빛커피',
 });
+
+map.addSquare(
+  SCENE.labels,
+  0,
+  {building: 'yes', amenity: 'library', name: '솔밭도서관'},
+  [
+    {entrance: 'yes', ref: '2'},
+    {entrance: 'yes', ref: '후문'},
+  ],
+);
 
 let database;
 let logLines;
@@ -131,6 +158,12 @@ describe('a station', () => {
       },
       {kind: 'elevator', side: 'north', description: null, stepFree: true},
     ]);
+  });
+
+  test('keeps the exit numbers of an adjoining mall apart from its own', async () => {
+    expect(
+      getLabels(await findNearest(SCENE.station + 500, 0, 'subway')),
+    ).toEqual(['1번 출구', '별빛몰 1번 출구']);
   });
 
   test('is nearby by its nearest exit', async () => {
@@ -197,6 +230,13 @@ test('a place above an underground mall is not in it', async () => {
     buildingName: null,
     entrances: [],
   });
+});
+
+test("a door's ref is its number or its name", async () => {
+  expect(getLabels(await findNearest(SCENE.labels, 0, 'public'))).toEqual([
+    '출입구 2',
+    '후문',
+  ]);
 });
 
 test('no entrance is invented', async () => {

@@ -15,6 +15,7 @@ const SCENE = {
   floors: 10_000,
   street: 12_000,
   stations: 14_000,
+  office: 16_000,
 };
 const map = createMap();
 
@@ -66,6 +67,7 @@ map.addNode(SCENE.excluded, 160, {
   station: 'disused',
   name: '솔밭',
 });
+map.addNode(SCENE.excluded, 200, {building: 'yes', name: '(구)솔숲동주민센터'});
 
 const ringId = map.addSquare(SCENE.shapes, 0, undefined);
 const hallId = map.addRelation('way', [ringId], {
@@ -120,6 +122,12 @@ map.addNode(SCENE.stations, 700, {
   name: '신촌',
 });
 
+map.addNode(SCENE.office, 0, {amenity: 'police', name: '솔숲지구대'});
+map.addNode(SCENE.office, 10, {
+  amenity: 'police',
+  name: '강남경찰서 솔숲지구대',
+});
+
 let database;
 beforeAll(async () => {
   database = await createPlaceDatabase();
@@ -152,6 +160,10 @@ describe('one row per real place', () => {
       '세븐일레븐 솔숲점',
       '세븐일레븐 공원점',
     ]);
+  });
+
+  test('an office merges with its record under the full official name', async () => {
+    expect(await findNearby(SCENE.office, 'public')).toHaveLength(1);
   });
 
   test('the lines of a station merge, and a station of the same name stays', async () => {

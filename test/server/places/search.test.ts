@@ -54,6 +54,20 @@ map.addNode(200_000, -250_000, {tourism: 'gallery', name: '달맞이미술관'})
 map.addNode(0, 40, {amenity: 'restaurant', name: '달맞이미술관옆국수'});
 map.addNode(3000, 0, {amenity: 'hospital', name: '신촌푸른솔병원'});
 map.addNode(900, 0, {amenity: 'townhall', name: '역삼1동 주민센터'});
+map.addNode(2000, 0, {
+  tourism: 'attraction',
+  name: '별빛월드타워',
+  wikidata: 'Q3',
+});
+map.addNode(2000, 100, {highway: 'bus_stop', name: '호텔별빛타워'});
+map.addNode(5000, 4000, {amenity: 'hospital', name: '건국대학교병원'});
+map.addNode(9000, 0, {shop: 'convenience', name: 'CU 편의점'});
+map.addNode(0, -500, {
+  amenity: 'toilets',
+  name: '솔잎 화장실',
+  wheelchair: 'yes',
+});
+map.addNode(4000, 4050, {highway: 'elevator', name: '건대입구역 엘리베이터'});
 map.addNode(0, 60, {amenity: 'cafe', name: '100% 로스터스'});
 map.addNode(0, 100, {amenity: 'bar', name: "Joe's_Bar"});
 for (let index = 0; index < 150; index++) {
@@ -91,6 +105,9 @@ test.each([
   'ＧＡＮＧＮＡＭ',
   '강남역'.normalize('NFD'),
   '강남역 2호선',
+  '신분당선 강남역',
+  '강남역 가는 길',
+  'gangnam station line 2',
   '걍남역',
   '강퍄역',
   'gangnm station',
@@ -117,6 +134,21 @@ test.each([
     '서울특별시 강남구 테헤란로15 (역삼동)',
     '한빛타워',
   ],
+  [
+    'a building by its English address',
+    '15 Teheran-ro, Gangnam-gu',
+    '한빛타워',
+  ],
+  [
+    'a building by its English street, then number',
+    'teheran ro 15',
+    '한빛타워',
+  ],
+  ['a sight without the middle of its name', '별빛타워', '별빛월드타워'],
+  ['the short name of a university hospital', '건대병원', '건국대학교병원'],
+  ['the nearest branch by its chain and kind', 'cu 편의점', '씨유'],
+  ['the nearest accessible toilet', '장애인 화장실', '솔잎 화장실'],
+  ['the nearest station with an elevator', '엘리베이터', '건대입구역'],
   ['an unnamed building by its address', '테헤란로 152', '테헤란로 152'],
   [
     'a distant exact name before a nearby partial one',
@@ -154,15 +186,18 @@ test.each(['세븐일레븐', '7-eleven', 'seven eleven'])(
   },
 );
 
-test.each(['화장실', 'toilet', '근처 화장실'])(
-  '%s lists the nearest toilets first',
-  async text => {
-    expect((await searchNames(text)).slice(0, 2)).toEqual([
-      '솔밭공원 화장실',
-      '화장실',
-    ]);
-  },
-);
+test.each([
+  '화장실',
+  'toilet',
+  '근처 화장실',
+  'toilet near me',
+  'where is the nearest toilet',
+])('%s lists the nearest toilets first', async text => {
+  expect((await searchNames(text)).slice(0, 2)).toEqual([
+    '솔밭공원 화장실',
+    '화장실',
+  ]);
+});
 
 test.each(['%%', '__', "' OR 1=1 --", '"', '\\', '', '!(&|:*'])(
   '%j is plain text that matches nothing',

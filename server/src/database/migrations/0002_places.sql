@@ -32,6 +32,7 @@ CREATE TABLE place_search (
   -- Space-separated search keys.
   names text NOT NULL,
   keywords text NOT NULL,
+  -- Its Korean and English search keys, or ''.
   address text NOT NULL,
   lexemes tsvector NOT NULL
 );

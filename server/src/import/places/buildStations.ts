@@ -13,7 +13,7 @@ import {
   selectNearest,
   type SpatialSearch,
 } from './geometry';
-import {CATEGORY_KEYWORDS} from './keywords';
+import {CATEGORY_KEYWORDS, ELEVATOR_KEYWORDS} from './keywords';
 import type {StationFeature} from './osmFeatures';
 import {
   readMappedAccess,
@@ -165,6 +165,7 @@ function toStationPlace(
   );
   const isRailwayNamesake =
     hasNamesake && nodes.every(({tags}) => tags.station !== 'subway');
+  const hasElevator = accesses.some(({kind}) => kind === 'elevator');
   return createPlace({
     id: nodes[0].id,
     source: 'osm',
@@ -179,7 +180,10 @@ function toStationPlace(
       ...getRomanizedStationAliases(stems[0], name),
       ...(isRailwayNamesake ? [`${stems[0]}기차역`] : []),
     ],
-    keywords: CATEGORY_KEYWORDS.subway,
+    keywords: [
+      ...CATEGORY_KEYWORDS.subway,
+      ...(hasElevator ? ELEVATOR_KEYWORDS : []),
+    ],
     prominence: PROMINENCE.station,
     address: nodes.map(({tags}) => readAddress(tags)).find(Boolean) ?? null,
     entrances: toStationEntrances(center, accesses),

@@ -1,7 +1,7 @@
 import type {Category} from '@gilnoon/domain';
 
+import {matchBrand} from '../../text/brands';
 import type {OsmTags} from '../osm/OsmElement';
-import {matchBrand} from './brands';
 
 /** A named feature with one of these keys is a place. */
 const BUSINESS_KEYS = [
@@ -62,6 +62,8 @@ const IGNORED_AMENITIES = new Set([
 const LIFECYCLE_KEYS = ['disused', 'abandoned', 'demolished', 'proposed'];
 const CLOSED_NAME =
   /폐업|폐점|폐쇄|공사 ?중|[(월년 양]예정\)?$|\((가상|미정차|경유)\)/;
+/** "(구)성남동주민센터" is the building that the office has left. */
+const FORMER_NAME = /^\(?구\)/;
 const SIGHT_TAGS = {
   amenity: [
     'university',
@@ -133,7 +135,7 @@ export function getCategory(tags: OsmTags): Category | null {
     tags.office === 'government' ||
     PUBLIC_NAME.test(tags.name ?? '')
   ) {
-    return 'public';
+    return FORMER_NAME.test(tags.name ?? '') ? 'other' : 'public';
   }
   const isPlace =
     isBusiness(tags) ||

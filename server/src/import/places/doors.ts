@@ -27,6 +27,7 @@ const PUBLIC_ENTRANCE_VALUES = new Set([
 const NON_PUBLIC_DOOR_NAME =
   /비상|주차장|하역|직원|출구 ?전용|emergency|staff/i;
 const MAIN_DOOR_LABEL = /정문|주 ?출입|main|front/i;
+const DOOR_NUMBER = /^[A-Z]?[\d-]*$/i;
 const MAX_MAPPED_DOOR_OFFSET_M = 0.5;
 /** Allows for a position taken with a phone in front of the door. */
 export const MAX_SURVEYED_DOOR_OFFSET_M = 10;
@@ -45,7 +46,7 @@ export function isPublicEntrance(tags: OsmTags): boolean {
     !['no', 'private'].includes(tags.foot) &&
     !['only', 'emergency'].includes(tags.exit) &&
     PUBLIC_ENTRANCE_VALUES.has(tags.entrance ?? 'yes') &&
-    !NON_PUBLIC_DOOR_NAME.test(tags.name ?? '')
+    !NON_PUBLIC_DOOR_NAME.test(`${tags.name ?? ''} ${tags.ref ?? ''}`)
   );
 }
 
@@ -143,25 +144,30 @@ function toMappedDoor(
   side: CompassSide,
 ): StoredEntrance {
   const isMain = tags.entrance === 'main';
-  const kindLabel = isMain
-    ? {ko: '정문', en: 'Main entrance'}
-    : {ko: '출입구', en: 'Entrance'};
-  const name = readName(tags);
-  const isNumberName = /^\d+$/.test(name?.ko ?? '');
-  const number = isNumberName ? name?.ko : cleanText(tags.ref);
-  const numberedLabel = number
-    ? {ko: `${kindLabel.ko} ${number}`, en: `${kindLabel.en} ${number}`}
-    : kindLabel;
   return {
     id,
     lat,
     lon,
     kind: isMain ? 'main' : 'door',
-    label: name && !isNumberName ? name : numberedLabel,
+    label: readDoorLabel(tags, isMain),
     description: describeDoor(tags),
     stepFree: readStepFree(tags),
     side,
   };
+}
+
+/** Mappers write a door's name or its number into either `name` or `ref`. */
+function readDoorLabel(tags: OsmTags, isMain: boolean): LocalizedText {
+  const kindLabel = isMain
+    ? {ko: '정문', en: 'Main entrance'}
+    : {ko: '출입구', en: 'Entrance'};
+  const name = readName(tags) ?? readName({name: tags.ref});
+  if (!name) {
+    return kindLabel;
+  }
+  return DOOR_NUMBER.test(name.ko)
+    ? {ko: `${kindLabel.ko} ${name.ko}`, en: `${kindLabel.en} ${name.ko}`}
+    : name;
 }
 
 function describeDoor(tags: OsmTags): LocalizedText | null {

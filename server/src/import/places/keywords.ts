@@ -26,7 +26,7 @@ export const CATEGORY_KEYWORDS: Record<Category, string[]> = {
     'metro',
     'station',
   ],
-  bus_stop: ['버스정류장', '정류장', '정류소', 'bus stop'],
+  bus_stop: ['버스', '버스정류장', '정류장', '정류소', 'bus', 'bus stop'],
   public: ['공공시설', '관공서', 'public facility'],
   other: [],
 };
@@ -55,6 +55,9 @@ const TAG_KEYWORDS: Record<string, string[]> = {
   'tourism=hotel': ['호텔', 'hotel'],
 };
 
+const ACCESSIBLE_TOILET_KEYWORDS = ['장애인화장실', 'accessible toilet'];
+export const ELEVATOR_KEYWORDS = ['엘리베이터', 'elevator'];
+
 /** One office under its former, current and newest title. */
 export const COMMUNITY_CENTER_TITLES = ['사무소', '주민센터', '행정복지센터'];
 
@@ -62,8 +65,11 @@ export const COMMUNITY_CENTER_TITLES = ['사무소', '주민센터', '행정복�
 export function getKeywords(tags: OsmTags, category: Category): string[] {
   const isCommunityCenter =
     category === 'public' && /(주민|행정복지) ?센터$/.test(tags.name ?? '');
+  const isAccessibleToilet =
+    category === 'toilet' && ['yes', 'designated'].includes(tags.wheelchair);
   return [
     ...CATEGORY_KEYWORDS[category],
+    ...(isAccessibleToilet ? ACCESSIBLE_TOILET_KEYWORDS : []),
     ...['amenity', 'leisure', 'shop', 'tourism'].flatMap(
       key => TAG_KEYWORDS[`${key}=${tags[key]}`] ?? [],
     ),

@@ -1,10 +1,10 @@
 import type {LocalizedText} from '@gilnoon/domain';
 
+import {matchBrand} from '../../text/brands';
 import {toSearchKey} from '../../text/searchKey';
 import {hasHangul, toEnglishName} from '../../text/toEnglishName';
 import type {OsmTags} from '../osm/OsmElement';
 import type {ImportedPlace} from './ImportedPlace';
-import {matchBrand} from './brands';
 import {COMMUNITY_CENTER_TITLES} from './keywords';
 
 export type PlaceNames = Pick<
@@ -29,6 +29,10 @@ const BRANCH_NAME = /^(.+) (\S+점)$/;
 const SHOP_NOUN =
   /(전문|백화|편의|음식|대리|정육|안경|제과|문구|철물|할인|면세|주|서|반|매|상)점$/;
 const COMMUNITY_CENTER_NAME = /^(.+[동읍면]) ?(?:주민|행정복지) ?센터$/;
+/** The city or the parent office, which only some records of an institution include: 서울교동초등학교, 강남경찰서역삼지구대. */
+const INSTITUTION_PREFIX =
+  /^(.+경찰서|서울)(?=.{2,}(지구대|파출소|치안센터|우체국|우편취급국|초등학교)$)/;
+const UNIVERSITY_HOSPITAL_NAME = /^(\S+)대학교(.*병원)$/;
 
 export function cleanText(text: string | undefined): string {
   return (text ?? '')
@@ -47,7 +51,7 @@ export function readName(tags: OsmTags): LocalizedText | null {
     ? tags.name
     : (tags['name:ko'] ?? tags.name);
   const text = cleanText(nameTag?.split(';')[0]);
-  if (!text) {
+  if (!toSearchKey(text)) {
     return null;
   }
   const [, korean = text, latin] = BILINGUAL_NAME.exec(text) ?? [];
@@ -106,7 +110,7 @@ export function readPlaceNames(tags: OsmTags): PlaceNames | null {
           ? appendEnglishBranch(englishBase, branch)
           : taggedName.en,
     },
-    baseNameKey: toSearchKey(baseName),
+    baseNameKey: toSearchKey(baseName).replace(INSTITUTION_PREFIX, ''),
     branchKey: toBranchKey(branch),
     aliases: [...aliases, baseName, ...readValues(tags, BRAND_KEYS)],
   };
@@ -134,11 +138,15 @@ function removeBranchSuffix(branch: string): string {
   return branch.replace(/(지점|호점|(?<!본)점)$/, '');
 }
 
-/** Returns what people say for a long official name: 역삼초 for 서울역삼초등학교. */
+/** Returns what people say for a long official name: 역삼초 for 서울역삼초등학교, 건대병원 for 건국대학교병원. */
 function getEverydayNames(name: string): string[] {
   const neighborhood = COMMUNITY_CENTER_NAME.exec(name)?.[1];
   if (neighborhood) {
     return COMMUNITY_CENTER_TITLES.map(title => neighborhood + title);
+  }
+  const [, university, hospital] = UNIVERSITY_HOSPITAL_NAME.exec(name) ?? [];
+  if (university) {
+    return [`${university}대${hospital}`, `${university[0]}대${hospital}`];
   }
   const schoolName =
     /^(?:국립|서울(?=.{2,}초등))?(.+학교)(?: \S*캠퍼스)?$/.exec(name)?.[1];

@@ -13,7 +13,7 @@ import {createPositionId} from './ImportedPlace';
 import {isPublicEntrance, readStepFree} from './doors';
 import {selectNearest, toCompassSide} from './geometry';
 import type {StationFeature} from './osmFeatures';
-import {cleanText} from './placeNames';
+import {cleanText, localizeName} from './placeNames';
 import {toStationStem} from './stationNames';
 
 /** An exit or elevator that is not yet assigned to a station. */
@@ -22,6 +22,8 @@ export interface StationAccess extends Coordinates {
   kind: 'subway_exit' | 'elevator';
   /** "10" or "9-1". */
   exitNumber: string | null;
+  /** The adjoining mall, when `exitNumber` is in its numbering and not in the station's. */
+  mallName: string | null;
   description: LocalizedText | null;
   stepFree: boolean | null;
   /** The station names that its source mentions. */
@@ -31,6 +33,7 @@ export interface StationAccess extends Coordinates {
 }
 
 const STATION_AND_EXIT = /^(?:[^(]|\([^)]*\))*?[\d-]+ ?번? ?출입?구|^\S+역/;
+const MALL_EXIT = /([가-힣]+(?:몰|상가|쇼핑센터)) ?(\d+(?:-\d+)?) ?번/;
 const MAX_SAME_ELEVATOR_DISTANCE_M = 10;
 const MAX_ELEVATOR_EXIT_DISTANCE_M = 80;
 
@@ -55,13 +58,16 @@ export function readMappedAccess({
   if (!isExit && !reachesStreet(tags)) {
     return null;
   }
+  const exitNumber = isElevator ? null : readExitNumber(texts);
+  const mallName = readMallName(texts.join(' '), exitNumber);
   return {
     id,
     lat,
     lon,
     kind: isElevator ? 'elevator' : 'subway_exit',
-    exitNumber: isElevator ? null : readExitNumber(texts),
-    description: isElevator ? null : readExitRemark(tags),
+    exitNumber,
+    mallName,
+    description: isElevator || mallName ? null : readExitRemark(tags),
     stepFree: isElevator ? true : readStepFree(tags),
     stationStems: [...stopAreaNames, ...texts].map(toStationStem),
     needsStationName: !isExit,
@@ -75,6 +81,7 @@ export function toElevatorAccess(row: ElevatorRow): StationAccess {
     lon: row.lon,
     kind: 'elevator',
     exitNumber: null,
+    mallName: null,
     description: null,
     stepFree: true,
     stationStems: row.stationName ? [toStationStem(row.stationName)] : [],
@@ -82,19 +89,27 @@ export function toElevatorAccess(row: ElevatorRow): StationAccess {
   };
 }
 
-/** Returns the exits in numerical order, then the elevators, each labelled by its nearest exit. */
+/** Returns the station's exits in numerical order, those of adjoining malls, then the elevators, each labelled by its nearest exit. */
 export function toStationEntrances(
   center: Coordinates,
   accesses: StationAccess[],
 ): StoredEntrance[] {
   const exits = accesses
     .filter(({kind}) => kind === 'subway_exit')
-    .sort((first, second) =>
-      (first.exitNumber ?? 'x').localeCompare(second.exitNumber ?? 'x', 'en', {
-        numeric: true,
-      }),
+    .sort(
+      (first, second) =>
+        Number(first.mallName !== null) - Number(second.mallName !== null) ||
+        (first.exitNumber ?? 'x').localeCompare(
+          second.exitNumber ?? 'x',
+          'en',
+          {
+            numeric: true,
+          },
+        ),
     );
-  const numberedExits = exits.filter(({exitNumber}) => exitNumber);
+  const numberedExits = exits.filter(
+    ({exitNumber, mallName}) => exitNumber && !mallName,
+  );
   const elevators = accesses
     .filter(({kind}) => kind === 'elevator')
     .filter((elevator, index, all) =>
@@ -122,7 +137,10 @@ export function toStationEntrances(
   }));
 }
 
-function getExitLabel({exitNumber}: StationAccess): LocalizedText {
+function getExitLabel({exitNumber, mallName}: StationAccess): LocalizedText {
+  if (mallName) {
+    return localizeName(`${mallName} ${exitNumber}번 출구`);
+  }
   return exitNumber
     ? {ko: `${exitNumber}번 출구`, en: `Exit ${exitNumber}`}
     : {ko: '출입구', en: 'Entrance'};
@@ -161,6 +179,13 @@ function readExitNumber([ref, ...texts]: string[]): string | null {
   // A number in parentheses belongs to an adjoining mall.
   const text = [ref, ...texts].join(' ').replace(/\(.*?\)/g, '');
   return /(\d+(?:-\d+)?) ?번? ?출입?구/.exec(text)?.[1] ?? null;
+}
+
+/** Returns "시티스타몰" for exit 1 described as "시청역 (시티스타몰 1번출구)". */
+function readMallName(text: string, exitNumber: string | null): string | null {
+  const [, mallName, mallExitNumber] = MALL_EXIT.exec(text) ?? [];
+  const isAlsoStationExit = new RegExp(`역 ?${exitNumber} ?번`).test(text);
+  return mallExitNumber === exitNumber && !isAlsoStationExit ? mallName : null;
 }
 
 /** Most descriptions repeat the station and number. Returns what one adds: "공항철도역" of "서울역 1번출구 (공항철도역)". */

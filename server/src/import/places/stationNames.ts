@@ -16,6 +16,7 @@ const NICKNAMES: Record<string, string[]> = {
   서울대입구: ['설입'],
   을지로입구: ['을입'],
   이대: ['이화여대'],
+  고려대: ['고대'],
   건대입구: ['건국대'],
   홍대입구: ['홍익대'],
   숙대입구: ['숙명여대'],
@@ -49,10 +50,9 @@ export function formatStationName(
   stem: string,
   englishName: string | undefined,
 ): LocalizedText {
-  const englishStem = toEnglishName(englishName ?? stem).replace(
-    / ?\(.*?\)| station$/gi,
-    '',
-  );
+  const englishStem = toEnglishName(englishName ?? stem)
+    .replace(/ ?\(.*?\)/g, '')
+    .replace(/ station$/i, '');
   return {ko: `${stem}역`, en: `${englishStem} Station`};
 }
 

@@ -1,6 +1,7 @@
 import {readAddress} from './address';
 import {readFloor} from './floor';
 import {readPlaceNames} from './placeNames';
+import {formatStationName} from './stationNames';
 import {toOpenDataToilet} from './toOpenDataToilet';
 
 test.each([
@@ -49,9 +50,21 @@ test.each([
   ],
   [{name: '이마트24 역삼점'}, '이마트24 역삼점', 'emart24 Yeoksam'],
   [{name: '씨유 역삼점'}, '씨유 역삼점', 'CU Yeoksam'],
+  [{name: 'GS25 편의점'}, 'GS25 편의점', 'GS25'],
+  [{name: 'GS 타워'}, 'GS 타워', 'GS Tower'],
   [{name: '베라 미용실'}, '베라 미용실', 'Bera Hair Salon'],
 ])('the names of %j are %s and %s', (tags, ko, en) => {
   expect(readPlaceNames(tags).name).toEqual({ko, en});
+});
+
+test('a name of punctuation alone is no name', () => {
+  expect(readPlaceNames({name: '.'})).toBeNull();
+});
+
+test('an English station name says Station once', () => {
+  expect(formatStationName('솔숲', 'Pine Forest Station (DDP)').en).toBe(
+    'Pine Forest Station',
+  );
 });
 
 describe('an open-data toilet', () => {
@@ -82,6 +95,8 @@ describe('an open-data toilet', () => {
     ['솔숲시장 3층', '솔숲시장 화장실', 3, false],
     ['한빛빌딩 B1 개방화장실', '한빛빌딩 화장실', -1, true],
     ['성지하이츠', '성지하이츠 화장실', null, false],
+    ['매봉산지하수옆', '매봉산지하수옆 화장실', null, false],
+    ['솔숲역 화장실(B1 외측)', '솔숲역 (외측) 화장실', -1, true],
     ['공중화장실', '화장실', null, false],
   ])('at %s is %s on floor %j', (siteName, ko, floor, isUnderground) => {
     expect(toOpenDataToilet({...row, siteName})).toMatchObject({

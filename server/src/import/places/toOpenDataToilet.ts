@@ -44,7 +44,7 @@ export function toOpenDataToilet(row: ToiletRow): ImportedPlace {
     isUnderground:
       floor === null
         ? isInUndergroundMall ||
-          /지하(?![철차이])/.test(row.siteName) ||
+          /지하(?![철차이수])/.test(row.siteName) ||
           address?.isUnderground === true
         : floor < 0,
     openingHours: toOpeningHours(row.openingHours ?? ''),
@@ -59,7 +59,7 @@ function toSiteName(text: string): string {
     .replace(TOILET_WORD, ' ')
     .replace(/㈜|\(주\)|주식회사|\( *\)/g, ' ')
     .replace(/\s+/g, ' ')
-    .replace(/ \)/g, ')')
+    .replace(/(?<=\() | (?=\))/g, '')
     .replace(/^[ ,]+|( 내)?[ ,]*$/g, '');
 }
 

@@ -77,7 +77,13 @@ function toSearchRow(place: ImportedPlace): CopyValue[] {
     prominence: place.prominence,
     names: toDistinctKeys([place.name.ko, place.name.en, ...place.aliases]),
     keywords: toDistinctKeys(place.keywords),
-    address: (place.isAddressSearchable && place.address?.key) || '',
+    addresses:
+      place.isAddressSearchable && place.address
+        ? toDistinctKeys([
+            place.address.shortText.ko,
+            place.address.shortText.en,
+          ])
+        : [],
   };
   return [
     place.id,
@@ -86,7 +92,7 @@ function toSearchRow(place: ImportedPlace): CopyValue[] {
     document.prominence,
     document.names.join(' '),
     document.keywords.join(' '),
-    document.address,
+    document.addresses.join(' '),
     formatDocumentLexemes(document),
   ];
 }

@@ -7,11 +7,16 @@ import type {Pool} from 'pg';
 import type {Coordinates} from '@gilnoon/domain';
 
 import {findCandidates, type Lookup} from './findCandidates';
-import {matchLiterally, matchWithTypo} from './matchCandidate';
+import {
+  canBeContraction,
+  matchLiterally,
+  matchWithTypo,
+} from './matchCandidate';
 import type {ParsedQuery} from './parseQuery';
 import type {MatchedCandidate} from './rankMatches';
 import {getCityProminentLexeme, getScopes, PROMINENT_LEXEME} from './scopes';
 import {
+  buildContractionTsquery,
   buildExactTsquery,
   buildPartialTsquery,
   buildTypoTsquery,
@@ -53,6 +58,15 @@ export async function collectLiteralMatches(
         buildProminentLookup(exact),
         buildLookup(
           partial,
+          getCityProminentLexeme(origin),
+          MAX_PROMINENT_ROW_COUNT,
+        ),
+      );
+    }
+    if (level === 0 && canBeContraction(query.key)) {
+      lookups.push(
+        buildLookup(
+          buildContractionTsquery(query.key),
           getCityProminentLexeme(origin),
           MAX_PROMINENT_ROW_COUNT,
         ),

@@ -63,7 +63,7 @@ export async function findCandidates(
       prominence,
       names: names.split(' '),
       keywords: keywords.split(' '),
-      address,
+      addresses: address.split(' '),
       distanceM: getDistanceM(origin, {lat, lon}),
     }),
   );

@@ -18,8 +18,8 @@ export interface SearchDocument extends Coordinates {
   names: string[];
   /** Search keys of the words for its kind, such as 약국. */
   keywords: string[];
-  /** The search key of its street and number, or ''. */
-  address: string;
+  /** Search keys of its street and number, in Korean and in English. Only the Korean one matches in part. */
+  addresses: string[];
 }
 
 export interface Gram {
@@ -65,18 +65,27 @@ export function getExactLexeme(key: string): string {
   return `=${key.slice(0, API_LIMITS.maxQueryLength)}`;
 }
 
+/** Returns the keys of `document` that a query can match in part. */
+export function getPartialKeys({
+  names,
+  keywords,
+  addresses,
+}: SearchDocument): string[] {
+  return [...names, ...keywords, ...addresses.slice(0, 1)];
+}
+
 /** Returns the tsvector literal that indexes `document`. */
 export function formatDocumentLexemes(document: SearchDocument): string {
   const lexemes = new Set(getScopeLexemes(document, document.prominence));
+  for (const key of getPartialKeys(document)) {
+    addPartialLexemes(lexemes, key);
+  }
   for (const key of [
     ...document.names,
     ...document.keywords,
-    document.address,
+    ...document.addresses,
   ]) {
-    if (key) {
-      lexemes.add(getExactLexeme(key));
-      addPartialLexemes(lexemes, key);
-    }
+    lexemes.add(getExactLexeme(key));
   }
   for (const name of document.names.filter(hasHangul)) {
     addPartialLexemes(lexemes, toInitials(name));

@@ -1,5 +1,5 @@
 import {isSyllable, toInitials, toJamo} from '../../text/searchKey';
-import type {SearchDocument} from './lexemes';
+import {getPartialKeys, type SearchDocument} from './lexemes';
 import type {ParsedQuery} from './parseQuery';
 
 export type MatchKind =
@@ -27,16 +27,17 @@ export function matchLiterally(
   if (document.keywords.includes(query.key)) {
     return {kind: 'keyword', key: query.key};
   }
-  if (document.names.includes(query.key) && document.address !== query.key) {
-    return {kind: 'exact', key: query.key};
+  const addressKey = query.addressKey ?? query.key;
+  if (document.addresses.includes(addressKey)) {
+    return {kind: 'address', key: addressKey};
   }
-  if (document.address === (query.addressKey ?? query.key)) {
-    return {kind: 'address', key: document.address};
+  if (document.names.includes(query.key)) {
+    return {kind: 'exact', key: query.key};
   }
 
   const keys = isInitialsQuery(query.key)
     ? document.names.map(toInitials)
-    : [...document.names, ...document.keywords, document.address];
+    : getPartialKeys(document);
   const prefixedKeys = keys.filter(key => isTypedAt(key, query.key, 0));
   if (prefixedKeys.length > 0) {
     const key = prefixedKeys.reduce((shortest, other) =>
@@ -51,7 +52,11 @@ export function matchLiterally(
   const hasEveryWord =
     query.words.length > 1 &&
     query.words.every(word => keys.some(key => containsTyped(key, word)));
-  return hasEveryWord ? {kind: 'words', key: keys[0]} : null;
+  if (hasEveryWord) {
+    return {kind: 'words', key: keys[0]};
+  }
+  const fullName = document.names.find(name => isContraction(query.key, name));
+  return fullName ? {kind: 'words', key: fullName} : null;
 }
 
 /** Returns the name or keyword of `document` that is one edit away from `query`. */
@@ -90,6 +95,27 @@ export function isLongEnoughForTypo(key: string): boolean {
   return (
     !isInitialsQuery(key) && key.length >= ([...key].some(isSyllable) ? 3 : 5)
   );
+}
+
+/** Whether `key` is `name` without its middle: 롯데타워 of 롯데월드타워. */
+function isContraction(key: string, name: string): boolean {
+  if (!canBeContraction(key) || name.length <= key.length) {
+    return false;
+  }
+  for (let index = 2; index <= key.length - 2; index++) {
+    if (
+      name.startsWith(key.slice(0, index)) &&
+      name.endsWith(key.slice(index))
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** A contraction keeps at least two syllables at each end. */
+export function canBeContraction(key: string): boolean {
+  return /^[가-힣]{4,8}$/.test(key);
 }
 
 function getDigits(key: string): string {

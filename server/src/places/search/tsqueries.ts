@@ -31,6 +31,12 @@ export function buildPartialTsquery({words, key}: ParsedQuery): string {
     : getEdgeLexeme(key);
 }
 
+/** Selects a superset of the names that start and end like `key`. */
+export function buildContractionTsquery(key: string): string {
+  const grams = getGrams(key);
+  return matchAll([grams[0].lexeme, grams[grams.length - 1].lexeme]);
+}
+
 /** Selects the names that equal `key` outside one of its segments, where the wrong letter is. */
 export function buildTypoTsquery(key: string): string {
   const grams = getGrams(key);

@@ -1,14 +1,10 @@
-import {toSearchKey, toSearchWords} from '../../text/searchKey';
+import {toSearchKey, toSearchWords} from './searchKey';
 
 /** The spellings of each chain: Korean sign, English name, then other spellings and nicknames. */
-export type Brand = [
-  korean: string,
-  english: string,
-  ...otherSpellings: string[],
-];
+type Brand = [korean: string, english: string, ...otherSpellings: string[]];
 
 const BRANDS: Brand[] = [
-  ['GS25', 'GS25', '지에스25', '지에스이십오'],
+  ['GS25', 'GS25', '지에스25', '지에스이십오', 'GS', '지에스'],
   ['CU', 'CU', '씨유'],
   ['세븐일레븐', '7-Eleven', 'Seven Eleven', '7일레븐', '7/11'],
   ['이마트24', 'emart24'],
@@ -43,7 +39,7 @@ const BRANDS: Brand[] = [
   ['뚜레쥬르', 'Tous les Jours', '뚜레주르'],
   ['배스킨라빈스', 'Baskin-Robbins', '베스킨라빈스', '배라', '베라'],
   ['던킨', "Dunkin'", '던킨도너츠', "Dunkin' Donuts"],
-  ['맥도날드', "McDonald's", '맥날'],
+  ['맥도날드', "McDonald's", '맥도널드', '맥날'],
   ['롯데리아', 'Lotteria'],
   ['버거킹', 'Burger King'],
   ['맘스터치', "Mom's Touch"],
@@ -67,8 +63,10 @@ const BRANDS_BY_KEY = new Map(
 const SPELLING_PREFIX = new RegExp(
   `^(?:${[...BRANDS_BY_KEY.keys()].sort((first, second) => second.length - first.length).join('|')})`,
 );
-/** Typed into search, but on no sign: a name that starts with one is another business. */
+/** Search keys that are typed, but on no sign: a name that starts with one is another business. */
 const SPOKEN_NICKNAMES = new Set([
+  'gs',
+  '지에스',
   '올영',
   '스벅',
   '탐탐',
@@ -77,6 +75,10 @@ const SPOKEN_NICKNAMES = new Set([
   '베라',
   '맥날',
 ]);
+
+export function isBrandKey(key: string): boolean {
+  return BRANDS_BY_KEY.has(key);
+}
 
 /** Splits `name` into a known chain and the remaining words, which name the branch. */
 export function matchBrand(
@@ -93,9 +95,12 @@ export function matchBrand(
     words.findIndex(
       (_, index) => words.slice(0, index + 1).join('') === spelling,
     ) + 1;
+  const branch = key.slice(spelling.length);
+  if (branch === '편의점') {
+    return {brand, branchWords: []};
+  }
   if (wordCount > 0) {
     return {brand, branchWords: words.slice(wordCount)};
   }
-  const branch = key.slice(spelling.length);
   return /^[가-힣].*점$/.test(branch) ? {brand, branchWords: [branch]} : null;
 }
