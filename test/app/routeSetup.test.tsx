@@ -26,11 +26,11 @@ async function fetchNearbyPlaces(query) {
 }
 
 /** Launches the app with a recorded `fetchRoute`, and without the map and Around's rows, which have their own tests. */
-async function launchApp(options = {}) {
+async function launchApp({textScale = 1, ...options} = {}) {
   const fetchRoute = jest.fn(sampleBackend.fetchRoute);
   const app = await renderApp({
     ...options,
-    settings: {mapVisible: false},
+    settings: {mapVisible: false, textScale},
     backend: {fetchRoute, fetchNearbyPlaces},
   });
   return {...app, fetchRoute};
@@ -83,7 +83,7 @@ describe('summary', () => {
       'Sky Garden',
       'Entrance unknown. Guidance takes you near the place, not to a door.',
     ],
-    ['Willow Bakery', 'Crosses a road without a crosswalk.'],
+    ['Willow Bakery', 'No crosswalk at one road crossing.'],
     [
       'Underground Bookshop',
       'Part of the way is below ground, where guidance can lose your location.',
@@ -183,6 +183,14 @@ describe('refusals', () => {
     await expectSpoken(app, 'Route unavailable offline');
   });
 
+  test('with large text, the remedy replaces Start', async () => {
+    await launchApp({textScale: 1.5, backendMode: 'offline'});
+    await openRouteSetup(LIBRARY);
+
+    expect(screen.getByRole('button', {name: 'Try again'})).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'Start'})).toBeNull();
+  });
+
   test('the route loads by itself when the network returns', async () => {
     const app = await launchApp({backendMode: 'offline'});
     await openRouteSetup(LIBRARY);
@@ -269,7 +277,7 @@ describe('position', () => {
     await launchApp({locationAccess: 'denied'});
     await openRouteSetup(LIBRARY);
 
-    await pressControl('Choose a start');
+    await pressControl(/Change start$/);
     await selectSearchResult('Spring Pharmacy');
 
     expect(screen.getByLabelText(/^Preview \d+ steps$/)).toBeVisible();
@@ -388,7 +396,7 @@ describe('Start', () => {
 
     await pressControl('Start');
 
-    await expectSpoken(app, 'Crosses a road without a crosswalk.');
+    await expectSpoken(app, 'No crosswalk at one road crossing.');
     expect(getStartButton()).toBeEnabled();
   });
 

@@ -37,8 +37,8 @@ export default {
     preview_other: 'Preview {{count}} steps',
   },
   note: {
-    unmarkedCrossing_one: 'Crosses a road without a crosswalk.',
-    unmarkedCrossing_other: 'Crosses {{count}} roads without a crosswalk.',
+    unmarkedCrossing_one: 'No crosswalk at one road crossing.',
+    unmarkedCrossing_other: 'No crosswalk at {{count}} road crossings.',
     roadMedian: '$t(place:roadMedianWarning)',
     entranceUnknown:
       '$t(place:entrance.unknown). $t(place:entrance.unknownDetail)',
@@ -114,6 +114,12 @@ export default {
     seeServiceAreas: 'See service areas',
     retry: '$t(common:retry)',
     routeFromHere: 'Route from here',
+  },
+  shortRemedy: {
+    chooseStart: 'Pick start',
+    chooseDestination: 'Search',
+    seeServiceAreas: 'See areas',
+    retry: '$t(common:retry)',
   },
   picker: {
     title: {start: 'From', destination: 'To'},

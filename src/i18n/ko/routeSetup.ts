@@ -109,6 +109,12 @@ export default {
     retry: '$t(common:retry)',
     routeFromHere: '여기서 출발',
   },
+  shortRemedy: {
+    chooseStart: '출발지 선택',
+    chooseDestination: '목적지 찾기',
+    seeServiceAreas: '지역 보기',
+    retry: '$t(common:retry)',
+  },
   picker: {
     title: {start: '출발지', destination: '목적지'},
     saved: '저장한 장소',

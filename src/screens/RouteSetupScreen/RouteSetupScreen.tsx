@@ -19,6 +19,7 @@ import {RouteSummary} from './components/RouteSummary';
 import {SpeechNotice} from './components/SpeechNotice';
 import {StartCaveatNotice} from './components/StartCaveatNotice';
 import {useEndpoints} from './hooks/useEndpoints';
+import {useIsCompactLayout} from './hooks/useIsCompactLayout';
 import {usePlannedRoute} from './hooks/usePlannedRoute';
 import {useSpokenStatus} from './hooks/useSpokenStatus';
 import {useStartCaveat} from './hooks/useStartCaveat';
@@ -30,6 +31,7 @@ export function RouteSetupScreen({
 }: RootScreenProps<'RouteSetup'>): ReactElement {
   const {t} = useTranslation('routeSetup');
   const {isStacked} = useTextScale();
+  const isCompact = useIsCompactLayout();
   const {endpoints, selectEntrance} = useEndpoints(
     params.start,
     params.destination,
@@ -44,7 +46,7 @@ export function RouteSetupScreen({
     <RemedyButton
       problem={status.problem}
       endpoints={endpoints}
-      variant={isStacked ? 'primary' : 'secondary'}
+      variant={isCompact ? 'primary' : 'secondary'}
       onRetry={plannedRoute.retry}
     />
   );
@@ -53,10 +55,11 @@ export function RouteSetupScreen({
     .with({kind: 'ready'}, ({plan}) => <RouteSummary plan={plan} />)
     .with({kind: 'problem'}, ({problem}) => (
       <ProblemView problem={problem} endpoints={endpoints}>
-        {!isStacked && remedyButton}
+        {!isCompact && remedyButton}
       </ProblemView>
     ))
     .exhaustive();
+  const map = status.kind === 'ready' && <RouteMap route={status.plan.route} />;
   const caveatNotice = status.kind === 'ready' && caveat && (
     <StartCaveatNotice
       caveat={caveat}
@@ -74,19 +77,21 @@ export function RouteSetupScreen({
     />
   );
 
-  // From 200% text the card alone fills the screen, so the result comes first and a refusal's remedy replaces Start.
+  // In the compact layout, the map follows the summary's warnings and a refusal's remedy replaces Start.
+  // From 200% text the card alone fills the screen, so the result comes first.
   return (
     <ScreenFrame>
       <ScrollLayout
-        primaryAction={isStacked && remedyButton ? remedyButton : startButton}>
+        primaryAction={isCompact && remedyButton ? remedyButton : startButton}>
         <BackHeader title={t('title')} />
         <SpeechNotice />
         {isStacked && caveatNotice}
         {isStacked && result}
         <EndpointCard endpoints={endpoints} onSelectEntrance={selectEntrance} />
         {!isStacked && caveatNotice}
-        {status.kind === 'ready' && <RouteMap route={status.plan.route} />}
+        {!isCompact && map}
         {!isStacked && result}
+        {isCompact && map}
       </ScrollLayout>
     </ScreenFrame>
   );

@@ -11,10 +11,10 @@ import {useTranslation} from 'react-i18next';
 
 import type {Glyph} from '@/components/Icon';
 import {MessageView} from '@/components/MessageView';
-import {OpenSettingsButton} from '@/components/OpenSettingsButton';
 
 import {type Endpoints, getEndpointPosition} from '../Endpoint';
 import type {RouteProblem} from '../RouteProblem';
+import {useIsCompactLayout} from '../hooks/useIsCompactLayout';
 import {DestinationPointer} from './DestinationPointer';
 
 const PROBLEM_GLYPHS: Record<RouteProblem, Glyph> = {
@@ -44,15 +44,13 @@ export function ProblemView({
   children,
 }: ProblemViewProps): ReactElement {
   const {t} = useTranslation('routeSetup');
+  const isCompact = useIsCompactLayout();
   return (
     <MessageView
       icon={PROBLEM_GLYPHS[problem]}
       title={t(`problem.${problem}.title`)}
       body={t(`problem.${problem}.body`)}
-      isCompact={problem === 'location_blocked' || problem === 'already_there'}>
-      {problem === 'location_blocked' && (
-        <OpenSettingsButton variant="secondary" />
-      )}
+      isCompact={isCompact || problem === 'already_there'}>
       {problem === 'already_there' && endpoints.destination && (
         <DestinationPointer
           target={getEndpointPosition(endpoints.destination)}

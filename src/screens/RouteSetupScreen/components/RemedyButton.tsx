@@ -7,16 +7,23 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {OpenSettingsButton} from '@/components/OpenSettingsButton';
+import {useTextScale} from '@/theme/useTextScale';
 
 import type {Endpoints} from '../Endpoint';
 import type {RouteProblem} from '../RouteProblem';
 import {useChooseEndpoint} from '../hooks/useChooseEndpoint';
 
-type Remedy = 'chooseStart' | 'chooseDestination' | 'seeServiceAreas' | 'retry';
+type Remedy =
+  | 'openSettings'
+  | 'chooseStart'
+  | 'chooseDestination'
+  | 'seeServiceAreas'
+  | 'retry';
 
 const REMEDIES: Record<RouteProblem, Remedy> = {
   no_destination: 'chooseDestination',
-  location_blocked: 'chooseStart',
+  location_blocked: 'openSettings',
   waiting_for_fix: 'chooseStart',
   start_outside: 'seeServiceAreas',
   destination_outside: 'seeServiceAreas',
@@ -46,7 +53,11 @@ export function RemedyButton({
   const {t} = useTranslation('routeSetup');
   const navigation = useNavigation();
   const chooseEndpoint = useChooseEndpoint(endpoints);
+  const {isStacked} = useTextScale();
   const remedy = REMEDIES[problem];
+  if (remedy === 'openSettings') {
+    return <OpenSettingsButton variant={variant} />;
+  }
   const propsByRemedy = {
     chooseStart: {icon: Flag, onPress: () => chooseEndpoint('start')},
     chooseDestination: {
@@ -63,6 +74,7 @@ export function RemedyButton({
     <Button
       variant={variant}
       label={t(`remedy.${remedy}`)}
+      text={isStacked ? t(`shortRemedy.${remedy}`) : undefined}
       {...propsByRemedy[remedy]}
     />
   );

@@ -5,12 +5,13 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {useSetting} from '@/hooks/useSetting';
 import {useMapLayout} from '@/map/useMapLayout';
-import {useTextScale} from '@/theme/useTextScale';
+
+import {useIsCompactLayout} from '../hooks/useIsCompactLayout';
 
 /** The shape of the map and the summary while the route loads. */
 export function RouteSkeleton(): ReactElement {
   const {t} = useTranslation('routeSetup');
-  const {isStacked} = useTextScale();
+  const isCompact = useIsCompactLayout();
   const [isMapVisible] = useSetting('mapVisible');
   const {height} = useMapLayout();
   return (
@@ -19,7 +20,7 @@ export function RouteSkeleton(): ReactElement {
       accessibilityRole="progressbar"
       accessibilityLabel={t('loading')}
       className="gap-3">
-      {isMapVisible && !isStacked && (
+      {isMapVisible && !isCompact && (
         <View className="rounded-card bg-surface" style={{height}} />
       )}
       <AppText variant="title" color="textMuted" className="py-3">
