@@ -55,6 +55,10 @@ map.addNode(SCENE.station + 500, -60, {
   ref: '1',
   description: '솔밭역 1번출구 (별빛몰 7번출구)',
 });
+map.addNode(SCENE.station + 620, 60, {
+  amenity: 'toilets',
+  name: '솔밭역 화장실 (지하 2층)',
+});
 map.addNode(SCENE.station + 50, -50, {highway: 'elevator'});
 map.addNode(SCENE.station, 70, {amenity: 'toilets', layer: '-1'});
 map.addSquare(SCENE.station - 100, 50, {building: 'yes'});
@@ -194,6 +198,12 @@ describe('an underground toilet', () => {
     const toilet = await findNearest(SCENE.station + 240, 0, 'toilet');
     expect(toilet.buildingName).toBe('솔숲쇼핑센터');
     expect(getLabels(toilet)).toEqual(['솔숲역 2번 출구']);
+  });
+
+  test('whose name says where it is has that floor and the nearest exits', async () => {
+    const toilet = await findNearest(SCENE.station + 620, 60, 'toilet');
+    expect(toilet).toMatchObject({floor: -2, isUnderground: true});
+    expect(getLabels(toilet)).toContain('솔밭역 1번 출구');
   });
 
   test("in a building's basement does not get the exits beside it", async () => {

@@ -68,6 +68,15 @@ map.addNode(0, -500, {
   wheelchair: 'yes',
 });
 map.addNode(4000, 4050, {highway: 'elevator', name: '건대입구역 엘리베이터'});
+map.addNode(2400, 300, {
+  ...station,
+  name: '강남구청',
+  'name:en': 'Gangnam-gu Office',
+});
+map.addNode(160, 300, {amenity: 'toilets', name: '동쪽 화장실'});
+map.addNode(-80, 300, {amenity: 'toilets', name: '서쪽 화장실'});
+map.addNode(0, 350, {amenity: 'police', name: '솔숲지구대'});
+map.addNode(3000, 1000, {amenity: 'police', name: '서울강남경찰서'});
 map.addNode(0, 60, {amenity: 'cafe', name: '100% 로스터스'});
 map.addNode(0, 100, {amenity: 'bar', name: "Joe's_Bar"});
 for (let index = 0; index < 150; index++) {
@@ -149,6 +158,8 @@ test.each([
   ['the nearest branch by its chain and kind', 'cu 편의점', '씨유'],
   ['the nearest accessible toilet', '장애인 화장실', '솔잎 화장실'],
   ['the nearest station with an elevator', '엘리베이터', '건대입구역'],
+  ['a kind of place near an exit', '강남역 2번 출구 화장실', '동쪽 화장실'],
+  ['a district office without the city', '강남 경찰서', '서울강남경찰서'],
   ['an unnamed building by its address', '테헤란로 152', '테헤란로 152'],
   [
     'a distant exact name before a nearby partial one',
@@ -205,6 +216,15 @@ test.each(['%%', '__', "' OR 1=1 --", '"', '\\', '', '!(&|:*'])(
     expect(await search(text)).toEqual([]);
   },
 );
+
+test("a station's exits outrank a distant station that has the same words", async () => {
+  const names = await searchNames('gangnam station');
+  expect(names.filter(name => / 출구$|구청역$/.test(name))).toEqual([
+    '강남역 12번 출구',
+    '강남역 2번 출구',
+    '강남구청역',
+  ]);
+});
 
 test('another building number is not a typo', async () => {
   expect(await search('테헤란로 159')).toEqual([]);

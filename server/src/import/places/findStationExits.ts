@@ -8,7 +8,8 @@ const MAX_MALL_EXIT_DISTANCE_M = 200;
 const MAX_UNLABELLED_EXIT_DISTANCE_M = 100;
 const MAX_EXIT_COUNT = 3;
 /** Not "4구역 화장실" or "한빛무역 화장실". */
-const STATION_TOILET_NAME = /(?<![\d ]구|무)역( ?\(.*\)| ?\d호선)? 화장실$/;
+const STATION_TOILET_NAME =
+  /(?<![\d ]구|무)역( ?\(.*\)| ?\d호선)? 화장실( ?\(.*\))?$/;
 
 /** A place in a station or an underground mall is entered through the nearest exits, and the nearest elevator. */
 export function findStationExits(

@@ -4,6 +4,8 @@ import type {OsmTags} from '../osm/OsmElement';
 export const FLOOR_TEXT =
   /(?:(지하|B)|지상)? ?(?<![\d-])(\d{1,2})(?:[,.~] ?\d{1,2})* ?층|\b(B)(\d)\b(?![호-])/i;
 export const UNDERGROUND_MALL_NAME = /지하 ?도? ?(상가|쇼핑)/;
+/** Not 지하철, 지하차도, 지하수 or 성지하이츠. */
+export const UNDERGROUND_WORD = /지하(?![철차수이])/;
 
 const MAX_FLOOR = 130;
 const MIN_FLOOR = -10;

@@ -32,6 +32,7 @@ const COMMUNITY_CENTER_NAME = /^(.+[동읍면]) ?(?:주민|행정복지) ?센터
 /** The city or the parent office, which only some records of an institution include: 서울교동초등학교, 강남경찰서역삼지구대. */
 const INSTITUTION_PREFIX =
   /^(.+경찰서|서울)(?=.{2,}(지구대|파출소|치안센터|우체국|우편취급국|초등학교)$)/;
+const DISTRICT_OFFICE_NAME = /^서울 ?(.{2,}(?:경찰서|소방서|세무서|우체국))$/;
 const UNIVERSITY_HOSPITAL_NAME = /^(\S+)대학교(.*병원)$/;
 
 export function cleanText(text: string | undefined): string {
@@ -147,6 +148,10 @@ function getEverydayNames(name: string): string[] {
   const [, university, hospital] = UNIVERSITY_HOSPITAL_NAME.exec(name) ?? [];
   if (university) {
     return [`${university}대${hospital}`, `${university[0]}대${hospital}`];
+  }
+  const districtOfficeName = DISTRICT_OFFICE_NAME.exec(name)?.[1];
+  if (districtOfficeName) {
+    return [districtOfficeName];
   }
   const schoolName =
     /^(?:국립|서울(?=.{2,}초등))?(.+학교)(?: \S*캠퍼스)?$/.exec(name)?.[1];

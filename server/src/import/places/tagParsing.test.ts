@@ -97,6 +97,7 @@ describe('an open-data toilet', () => {
     ['성지하이츠', '성지하이츠 화장실', null, false],
     ['매봉산지하수옆', '매봉산지하수옆 화장실', null, false],
     ['솔숲역 화장실(B1 외측)', '솔숲역 (외측) 화장실', -1, true],
+    ['시청(1)역', '시청역(1호선) 화장실', null, false],
     ['공중화장실', '화장실', null, false],
   ])('at %s is %s on floor %j', (siteName, ko, floor, isUnderground) => {
     expect(toOpenDataToilet({...row, siteName})).toMatchObject({

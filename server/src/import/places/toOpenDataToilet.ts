@@ -8,7 +8,12 @@ import {
   type ImportedPlace,
 } from './ImportedPlace';
 import {parseAddress} from './address';
-import {FLOOR_TEXT, parseFloor, UNDERGROUND_MALL_NAME} from './floor';
+import {
+  FLOOR_TEXT,
+  parseFloor,
+  UNDERGROUND_MALL_NAME,
+  UNDERGROUND_WORD,
+} from './floor';
 import {CATEGORY_KEYWORDS} from './keywords';
 import {localizeName} from './placeNames';
 
@@ -17,6 +22,8 @@ export const UNNAMED_TOILET: LocalizedText = {ko: '화장실', en: 'Toilet'};
 export const TOILET_PROMINENCE = -1;
 
 const TOILET_WORD = /(민간 ?)?(공중|개방|공공)? ?화장실/g;
+/** "시청(1)역" is 시청역 on line 1. */
+const LINE_INSIDE_STATION_NAME = /\((\d)\)역/;
 
 /** "6~19" and "09-18시". */
 const BARE_HOUR_RANGE = /(?<![\d:])(\d{1,2})시? ?[~-] ?(\d{1,2})(?:시|$)/g;
@@ -44,7 +51,7 @@ export function toOpenDataToilet(row: ToiletRow): ImportedPlace {
     isUnderground:
       floor === null
         ? isInUndergroundMall ||
-          /지하(?![철차이수])/.test(row.siteName) ||
+          UNDERGROUND_WORD.test(row.siteName) ||
           address?.isUnderground === true
         : floor < 0,
     openingHours: toOpeningHours(row.openingHours ?? ''),
@@ -54,6 +61,7 @@ export function toOpenDataToilet(row: ToiletRow): ImportedPlace {
 /** Removes the floor, the word for toilet and company marks: "㈜초동주유소 화장실(1층)" is "초동주유소". */
 function toSiteName(text: string): string {
   return text
+    .replace(LINE_INSIDE_STATION_NAME, '역($1호선)')
     .replace(/\([^()]*층[^()]*(\)|$)/g, ' ')
     .replace(new RegExp(FLOOR_TEXT, 'gi'), ' ')
     .replace(TOILET_WORD, ' ')

@@ -11,7 +11,13 @@ import {
   isPrivateOrDisused,
   PROMINENCE,
 } from './classifyTags';
-import {getUnitText, readFloor, UNDERGROUND_MALL_NAME} from './floor';
+import {
+  getUnitText,
+  parseFloor,
+  readFloor,
+  UNDERGROUND_MALL_NAME,
+  UNDERGROUND_WORD,
+} from './floor';
 import {getKeywords} from './keywords';
 import type {OsmFeature} from './osmFeatures';
 import type {Outline} from './outlines';
@@ -69,7 +75,12 @@ export function toOsmPlace(
     return null;
   }
 
-  const floor = isBuilding(tags) && bounds ? null : readFloor(tags);
+  // A toilet's name is a description, which often includes the floor.
+  const toiletName = category === 'toilet' ? names.name.ko : '';
+  const floor =
+    isBuilding(tags) && bounds
+      ? null
+      : (readFloor(tags) ?? parseFloor(toiletName));
   const buildingName =
     cleanText(tags['addr:housename']) ||
     BUILDING_NAME_IN_UNIT.exec(getUnitText(tags))?.[0];
@@ -78,6 +89,7 @@ export function toOsmPlace(
       ? tags.location === 'underground' ||
         (!bounds && Number(tags.layer) < 0) ||
         address?.isUnderground === true ||
+        UNDERGROUND_WORD.test(toiletName) ||
         UNDERGROUND_MALL_NAME.test(`${names.name.ko} ${buildingName}`)
       : floor < 0;
   const prominence = hasOwnName

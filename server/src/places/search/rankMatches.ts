@@ -30,7 +30,8 @@ const MATCH_SCORES: Record<PartialMatchKind, number> = {
 const COVERAGE_SCORE = 1.5;
 /** The share of a positive prominence that a partial match earns. */
 const PARTIAL_NAME_PROMINENCE_WEIGHT = 0.7;
-const PARTIAL_ALIAS_PROMINENCE_WEIGHT = 0.4;
+/** For a part of an alias, and for words that are apart in the name. */
+const LOOSE_MATCH_PROMINENCE_WEIGHT = 0.4;
 const SECOND_NAME_PENALTY = 0.5;
 /** This many names that end with the query make it a common word, such as 순대국밥. */
 const MIN_COMMON_WORD_COUNT = 3;
@@ -102,9 +103,10 @@ function getPartialScore(
   const {match, prominence} = candidate;
   const coverage = Math.min(1, query.key.length / match.key.length);
 
-  const prominenceWeight = isDisplayNameMatch(candidate)
-    ? PARTIAL_NAME_PROMINENCE_WEIGHT
-    : PARTIAL_ALIAS_PROMINENCE_WEIGHT;
+  const prominenceWeight =
+    kind !== 'words' && isDisplayNameMatch(candidate)
+      ? PARTIAL_NAME_PROMINENCE_WEIGHT
+      : LOOSE_MATCH_PROMINENCE_WEIGHT;
   const score =
     Math.min(prominence, prominence * prominenceWeight) +
     MATCH_SCORES[kind] +

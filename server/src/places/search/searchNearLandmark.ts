@@ -7,7 +7,7 @@ import {
   collectLiteralMatches,
   isCompleteMatch,
 } from './collectMatches';
-import {findCandidates} from './findCandidates';
+import {findCandidates, type Lookup} from './findCandidates';
 import {getExactLexeme} from './lexemes';
 import {type ParsedQuery, parseQuery} from './parseQuery';
 import {
@@ -18,6 +18,9 @@ import {
 import {matchAny} from './tsqueries';
 
 const MAX_LANDMARK_DISTANCE_M = 1500;
+const EXIT_NAME = /\d번출구$/;
+/** Bus stops are often named after the exit. */
+const MAX_EXIT_ROW_COUNT = 5;
 /** A branch (강남점) or a neighborhood (역삼동) is named like its station. */
 const AREA_SUFFIX = /(?<=..)(지?점|동)$/;
 
@@ -35,12 +38,9 @@ export async function searchNearLandmark(
   if (splits.length === 0) {
     return [];
   }
-  const tsquery = matchAny(
-    splits.flatMap(split => split.landmarkKeys.map(getExactLexeme)),
-  );
   const landmarks = await findCandidates(
     pool,
-    [buildProminentLookup(tsquery)],
+    buildLandmarkLookups(splits.flatMap(split => split.landmarkKeys)),
     origin,
   );
   // 홍대 is the station rather than the campus. The sort is stable, so equals stay nearest first.
@@ -65,6 +65,19 @@ export async function searchNearLandmark(
     }
   }
   return [];
+}
+
+/** A landmark is a prominent place or a subway exit. */
+function buildLandmarkLookups(keys: string[]): Lookup[] {
+  return [
+    buildProminentLookup(matchAny(keys.map(getExactLexeme))),
+    ...keys
+      .filter(key => EXIT_NAME.test(key))
+      .map(key => ({
+        tsquery: getExactLexeme(key),
+        maxRowCount: MAX_EXIT_ROW_COUNT,
+      })),
+  ];
 }
 
 /** Lists the ways to read the start or the end of `query` as a landmark, which can be a station without its suffix. */
