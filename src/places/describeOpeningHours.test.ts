@@ -19,8 +19,8 @@ test.each([
   ['ko', '05:00-익일01:00', '5시부터 다음 날 1시까지'],
   ['en', '05:00-익일01:00', '5:00 to 1:00 the next day'],
   ['en', '09:00~18:00, 평일만', '9:00 to 18:00, weekdays only'],
-  ['en', '업무시간', 'During office hours'],
-  ['ko', '영업시작~종료', '영업시간 중'],
+  ['en', '업무시간', 'Office hours only'],
+  ['ko', '영업시작~종료', '영업시간에만 개방'],
   ['ko', 'sunrise-sunset', '일출부터 일몰까지'],
   ['en', 'Summer office hours only', 'Summer office hours only'],
 ])('%s: %s', (language, openingHours, expected) => {

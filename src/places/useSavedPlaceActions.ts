@@ -15,7 +15,7 @@ import {SAVED_PLACES_QUERY_KEY} from './useSavedPlaces';
 export const deletedPlacesAtom = atom<SavedPlace[]>([]);
 
 /** Each action speaks its outcome. */
-export interface SavedPlaceActions {
+interface SavedPlaceActions {
   /** Saving a place that was just deleted restores its name. */
   savePlace(place: Place): void;
   renamePlace(

@@ -14,8 +14,10 @@ export default {
   category: 'Category',
   categoryButton: 'Category: {{category}}',
   refresh: 'Refresh',
-  summary_one: '{{count}} place: {{nearest}}',
-  summary_other: '{{count}} places. Nearest: {{nearest}}',
+  summary: {
+    single: '1 place: {{nearest}}',
+    several: '{{placeCount}} places. Nearest: {{nearest}}',
+  },
   empty: 'Nothing within {{radius}}',
   emptyDetail: 'Try another category, or search by name.',
   emptySavedData: 'No saved data within {{radius}}',

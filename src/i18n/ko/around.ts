@@ -14,7 +14,10 @@ export default {
   category: '시설 종류',
   categoryButton: '시설 종류: {{category}}',
   refresh: '새로 고침',
-  summary_other: '{{count}}곳 있습니다. 가장 가까운 곳은 {{nearest}}',
+  summary: {
+    single: '한 곳 있습니다. {{nearest}}',
+    several: '{{placeCount}}곳 있습니다. 가장 가까운 곳은 {{nearest}}',
+  },
   empty: '{{radius}} 안에 찾는 시설이 없습니다',
   emptyDetail: '다른 종류를 고르거나 이름으로 검색해 보세요.',
   emptySavedData: '{{radius}} 안에 저장된 정보가 없습니다',

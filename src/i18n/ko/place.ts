@@ -58,8 +58,8 @@ export default {
     range: '{{from}}부터 {{to}}까지',
     overnightRange: '{{from}}부터 다음 날 {{to}}까지',
     weekdaysOnly: '평일만',
-    businessHours: '영업시간 중',
-    officeHours: '업무 시간 중',
+    businessHours: '영업시간에만 개방',
+    officeHours: '업무 시간에만 개방',
     wholeHour: '{{hour}}시',
     time: '{{hour}}시 {{minute}}분',
     keyword: {

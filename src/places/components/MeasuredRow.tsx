@@ -36,7 +36,7 @@ interface MeasuredRowProps extends RowControlProps {
 
 const ROW_MIN_HEIGHT = 80;
 
-/** The part of `PlaceRow` that follows the sensors. The fixed parts arrive as elements, which React skips when this re-renders. */
+/** The part of `PlaceDialRow` that follows the sensors. The fixed parts arrive as elements, which React skips when this re-renders. */
 export function MeasuredRow({
   place,
   note,

@@ -8,7 +8,7 @@ import {type Place, findServiceArea} from '@gilnoon/domain';
 import {describeAmbiguousCategory, joinPhrases} from '../describePlace';
 import {hasPositionAtom} from '../listOrigin';
 import type {PlaceSearch} from '../usePlaceSearch';
-import {PlaceRow} from './PlaceRow';
+import {PlaceDialRow} from './PlaceDialRow';
 import {SearchStatus} from './SearchStatus';
 import {SensorStatus} from './SensorStatus';
 
@@ -42,7 +42,7 @@ export function SearchResults({
           <SensorStatus />
           <View>
             {search.places.map(place => (
-              <PlaceRow
+              <PlaceDialRow
                 key={place.id}
                 place={place}
                 note={getNote(place)}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {PlaceRow} from '@/places/components/PlaceRow';
+import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import type {Place} from '@gilnoon/domain';
 
 interface PlaceSectionProps {
@@ -26,7 +26,7 @@ export function PlaceSection({
         {title}
       </AppText>
       {places.map(place => (
-        <PlaceRow key={place.id} place={place} onPress={onSelect} />
+        <PlaceDialRow key={place.id} place={place} onPress={onSelect} />
       ))}
     </View>
   );

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {StatusLine} from '@/components/StatusLine';
 import type {GuidancePlan} from '@/guidance/GuidancePlan';
-import {PlaceRow} from '@/places/components/PlaceRow';
+import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {
   describeSituation,
   joinPhrases,
@@ -15,6 +15,7 @@ import {
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useOpenPlace} from '@/places/useOpenPlace';
 import {useAnnouncer} from '@/runtime/AppRuntimeContext';
+import {useTextScale} from '@/theme/useTextScale';
 import type {Place} from '@gilnoon/domain';
 
 import {DismissibleCard} from './DismissibleCard';
@@ -36,6 +37,7 @@ function toArrivalTarget({place, entrance}: GuidancePlan): Place {
 /** Keeps pointing at the entrance after an arrival, because the spoken clock hour is wrong once the walker turns. */
 export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
   const {t, i18n} = useTranslation(['around', 'place']);
+  const {isStacked} = useTextScale();
   const announcer = useAnnouncer();
   const openPlace = useOpenPlace();
   const describeDirection = useLiveDescription();
@@ -66,7 +68,7 @@ export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
         <StatusLine
           icon={Flag}
           text={
-            entrance
+            entrance && !isStacked
               ? t('arrival.headingNamed', {name: place.name})
               : t('arrival.heading')
           }
@@ -75,7 +77,7 @@ export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
       }
       dismissLabel={t('arrival.dismiss')}
       onDismiss={onDismiss}>
-      <PlaceRow
+      <PlaceDialRow
         place={target}
         note={note}
         onPress={() => openPlace(place)}

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {arrivedPlanAtom} from '@/atoms/guidance';
 import {SurroundingsMap} from '@/map/SurroundingsMap';
-import {PlaceRow} from '@/places/components/PlaceRow';
+import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {RowList} from '@/places/components/RowList';
 import {SensorStatus} from '@/places/components/SensorStatus';
 import {listOriginAtom} from '@/places/listOrigin';
@@ -49,7 +49,7 @@ export function NearbyFacilities(): ReactElement {
     <RowList
       items={facilities.places}
       renderRow={place => (
-        <PlaceRow place={place} onPress={openPlace} className="mx-4" />
+        <PlaceDialRow place={place} onPress={openPlace} className="mx-4" />
       )}
       headerElement={
         <View className="gap-3 px-4 py-2">

@@ -6,7 +6,7 @@ import {P, match} from 'ts-pattern';
 
 import {AppText} from '@/components/AppText';
 import {StatusLine} from '@/components/StatusLine';
-import {PlaceRow} from '@/places/components/PlaceRow';
+import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {describeAmbiguousCategory} from '@/places/describePlace';
 import {useOpenPlace} from '@/places/useOpenPlace';
 
@@ -51,7 +51,7 @@ export function WhereAmICard({
       dismissLabel={t('whereAmI.dismiss')}
       onDismiss={onDismiss}>
       {typeof answer === 'object' && answer.landmark && (
-        <PlaceRow
+        <PlaceDialRow
           place={answer.landmark}
           note={describeAmbiguousCategory(i18n, answer.landmark)}
           onPress={openPlace}

@@ -42,8 +42,9 @@ export function useFacilityAnnouncements({
         radius: formatSpokenDistance(i18n, NEARBY_RADIUS_M),
       });
     }
-    return t('summary', {
-      count: places.length,
+    // Korean has no plural forms, so i18next cannot choose the text for one place.
+    return t(places.length === 1 ? 'summary.single' : 'summary.several', {
+      placeCount: places.length,
       nearest: joinPhrases([
         nearest.name,
         describeDirection(nearest),

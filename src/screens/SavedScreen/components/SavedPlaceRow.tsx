@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
-import {PlaceRow} from '@/places/components/PlaceRow';
+import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {toNamedPlace} from '@/places/useSavedPlaces';
 import {mergeClasses} from '@/theme/mergeClasses';
 import {useTextScale} from '@/theme/useTextScale';
@@ -43,7 +43,7 @@ export function SavedPlaceRow({
             'border-b border-divider',
             isLargeText ? 'pb-4' : 'flex-row items-center gap-2',
           )}>
-          <PlaceRow
+          <PlaceDialRow
             place={place}
             hasChevron={false}
             confirmation={t('renameNamed', {name})}

@@ -10,7 +10,7 @@ import type {Place} from '@gilnoon/domain';
 import {describeSituation, joinPhrases} from '../describePlace';
 import {MeasuredRow, type RowControlProps} from './MeasuredRow';
 
-interface PlaceRowProps extends RowControlProps {
+interface PlaceDialRowProps extends RowControlProps {
   place: Place;
   /** Shown and spoken after the building and floor. */
   note?: string;
@@ -19,14 +19,14 @@ interface PlaceRowProps extends RowControlProps {
 }
 
 /** One screen-reader element: "Toilet, 3 o'clock, 40 meters". */
-export const PlaceRow = memo(function PlaceRow({
+export const PlaceDialRow = memo(function PlaceDialRow({
   place,
   note = '',
   hasChevron = true,
   onPress,
   className,
   ...controlProps
-}: PlaceRowProps): ReactElement {
+}: PlaceDialRowProps): ReactElement {
   const {i18n} = useTranslation();
   const fullNote = joinPhrases([describeSituation(i18n, place), note]);
   return (
