@@ -23,6 +23,11 @@ import {SAMPLE_WAYS, getLocalizedTag, getNode, parseYesNo} from './sampleIndex';
 /** Seoul marks a bus stop in the road's median by this suffix of its name. */
 const MEDIAN_STOP_SUFFIX = /\(중\)$/;
 
+/** Every simulated launch lists the places, and classifying all elements would dominate its time. */
+const PLACE_CANDIDATES = SAMPLE_ELEMENTS.filter(
+  ({tags}) => tags?.name || tags?.amenity,
+);
+
 const NAMED_BUILDINGS = SAMPLE_WAYS.filter(
   ({tags}) => tags?.building && tags.name,
 );
@@ -151,7 +156,7 @@ function getFloor(tags: OsmTags): number | null {
 }
 
 export function listSamplePlaces(language: Language): Place[] {
-  return SAMPLE_ELEMENTS.flatMap(element => {
+  return PLACE_CANDIDATES.flatMap(element => {
     const {tags = {}} = element;
     const category = getCategory(tags);
     if (element.type === 'relation' || category === null) {
