@@ -6,9 +6,9 @@ import {
   getBearingDeg,
   getDistanceM,
   offsetCoordinates,
-  toRadians,
 } from '@gilnoon/domain';
 
+import {projectOntoSegment, toCoordinates, toPoint} from '../../routing/plane';
 import {type Bounds, toCompassSide} from './geometry';
 import type {OsmFeature, Rings} from './osmFeatures';
 
@@ -55,7 +55,9 @@ export function findNearestWall(outline: Outline, position: Coordinates): Wall {
         end,
         distanceM: getDistanceM(
           position,
-          projectOnSegment(position, start, end),
+          toCoordinates(
+            projectOntoSegment(toPoint(position), toPoint(start), toPoint(end)),
+          ),
         ),
       };
     }),
@@ -75,27 +77,6 @@ export function findNearestWall(outline: Outline, position: Coordinates): Wall {
   return {
     distanceM,
     side: toCompassSide(isNormalInward ? normalDeg + 180 : normalDeg),
-  };
-}
-
-function projectOnSegment(
-  position: Coordinates,
-  start: Coordinates,
-  end: Coordinates,
-): Coordinates {
-  const lonWeight = Math.cos(toRadians(position.lat)) ** 2;
-  const latDelta = end.lat - start.lat;
-  const lonDelta = end.lon - start.lon;
-  const dotProduct =
-    (position.lat - start.lat) * latDelta +
-    (position.lon - start.lon) * lonDelta * lonWeight;
-  const fraction = Math.min(
-    1,
-    Math.max(0, dotProduct / (latDelta ** 2 + lonDelta ** 2 * lonWeight) || 0),
-  );
-  return {
-    lat: start.lat + fraction * latDelta,
-    lon: start.lon + fraction * lonDelta,
   };
 }
 
