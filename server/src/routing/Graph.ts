@@ -66,10 +66,11 @@ export interface Obstacle {
 
 export interface Graph {
   edges: GraphEdge[];
-
   /** Only the nodes that have an attribute. */
   nodes: Map<number, GraphNode>;
   obstacles: Obstacle[];
+  /** The lanes and medians of the major roads, as polygons of rings. */
+  roadway: Point[][][];
 }
 
 export type EdgeEnds = Pick<GraphEdge, 'sourceNode' | 'targetNode'>;

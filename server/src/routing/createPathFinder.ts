@@ -1,8 +1,8 @@
 import FlatQueue from 'flatqueue';
 
 import {type Graph, getNodeCount, isStreet} from './Graph';
+import type {Snap} from './Snap';
 import {COSTS, getEdgeCost, getStreetCrossingCost, getTurnCost} from './costs';
-import type {Snap} from './createSnapper';
 import {
   type Point,
   getPlanarBearingDeg,

@@ -5,7 +5,7 @@ import type {RouteGeometry, RouteQuery, Router} from './Router';
 import {SIGNAL_WAIT_S, WALKING_SPEED_MPS} from './costs';
 import {createPathFinder} from './createPathFinder';
 import {createSnapper} from './createSnapper';
-import {toPoint} from './plane';
+import {roundToCentimeters, toPoint} from './plane';
 import {buildSteps, createArrivalStep} from './steps/buildSteps';
 import {STEP_PHRASES} from './steps/stepPhrases';
 import {traceWalk} from './traceWalk';
@@ -70,7 +70,7 @@ export function createRouter(graph: Graph): Router {
             ? query.destination
             : coordinates[coordinates.length - 1],
         ],
-        distanceM: lengthM,
+        distanceM: roundToCentimeters(lengthM),
         durationS: getDurationS(lengthM, steps),
         steps,
       };

@@ -23,8 +23,16 @@ export function toPoint({lat, lon}: Coordinates): Point {
   return {x: lon * METERS_PER_LON_DEG, y: lat * METERS_PER_LAT_DEG};
 }
 
+/** Rounds to 7 decimals, which is about a centimeter. */
 export function toCoordinates({x, y}: Point): Coordinates {
-  return {lat: y / METERS_PER_LAT_DEG, lon: x / METERS_PER_LON_DEG};
+  return {
+    lat: Math.round((1e7 * y) / METERS_PER_LAT_DEG) / 1e7,
+    lon: Math.round((1e7 * x) / METERS_PER_LON_DEG) / 1e7,
+  };
+}
+
+export function roundToCentimeters(lengthM: number): number {
+  return Math.round(100 * lengthM) / 100;
 }
 
 export function getPlanarDistanceM(from: Point, to: Point): number {

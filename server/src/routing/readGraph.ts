@@ -16,8 +16,12 @@ interface NamedRow {
   name: string | null;
   nameEn: string | null;
 }
+type GeoJsonLine = [lon: number, lat: number][];
 interface LineRow {
-  coordinates: [lon: number, lat: number][];
+  coordinates: GeoJsonLine;
+}
+interface PolygonRow {
+  coordinates: GeoJsonLine[];
 }
 type CrossingRow = Omit<GraphCrossing, 'roadName'> & NamedRow & {id: number};
 type NodeRow = Omit<GraphNode, 'crossing'> & {
@@ -46,8 +50,9 @@ const SELECT_EDGES = `
 const SELECT_NODES = `
   SELECT id, crossing_id AS "crossingId", is_elevator AS "isElevator", is_on_island AS "isOnIsland" FROM graph_node`;
 const SELECT_OBSTACLES = `SELECT kind, ${COORDINATES} FROM graph_obstacle`;
+const SELECT_ROADWAY = `SELECT ${COORDINATES} FROM graph_roadway`;
 
-function toPoints({coordinates}: LineRow): Point[] {
+function toPoints(coordinates: GeoJsonLine): Point[] {
   return coordinates.map(([lon, lat]) => toPoint({lat, lon}));
 }
 
@@ -89,7 +94,7 @@ export async function readGraph(client: ClientBase): Promise<Graph> {
 
   const edges = (await client.query<EdgeRow>(SELECT_EDGES)).rows.map(
     (row): GraphEdge => {
-      const points = toPoints(row);
+      const points = toPoints(row.coordinates);
       return {
         sourceNode: row.sourceNode,
         targetNode: row.targetNode,
@@ -116,13 +121,14 @@ export async function readGraph(client: ClientBase): Promise<Graph> {
   const obstacleRows = (
     await client.query<Pick<Obstacle, 'kind'> & LineRow>(SELECT_OBSTACLES)
   ).rows;
+  const roadwayRows = (await client.query<PolygonRow>(SELECT_ROADWAY)).rows;
   return {
     edges,
-
     nodes,
     obstacles: obstacleRows.map(row => ({
       kind: row.kind,
-      points: toPoints(row),
+      points: toPoints(row.coordinates),
     })),
+    roadway: roadwayRows.map(row => row.coordinates.map(toPoints)),
   };
 }

@@ -1,7 +1,7 @@
 import type {Graph, GraphEdge, GraphNode} from './Graph';
 import {Polyline} from './Polyline';
+import type {Snap} from './Snap';
 import type {Traversal} from './createPathFinder';
-import type {Snap} from './createSnapper';
 import type {Point} from './plane';
 
 /** The walked part of one edge. */
@@ -18,7 +18,7 @@ export interface Leg {
 export interface Walk {
   polyline: Polyline;
   legs: Leg[];
-  /** True when the destination lies among the lanes of a road, so the walk ends on the path beside it. */
+  /** True when the destination lies in the roadway, so the walk ends on the path beside it. */
   endsBesideRoadway: boolean;
 }
 

@@ -1,13 +1,13 @@
-import {getDistanceM} from '@gilnoon/domain';
-
 import {
   CROSSWALK,
   FOOTWAY,
   ROAD,
+  STAIRS,
   STREET,
   getDistanceToRouteM,
+  getHazards,
 } from './fixtures';
-import {setUpMapImport} from './setUpMapImport';
+import {type ImportedMap, setUpMapImport} from './setUpMapImport';
 
 const importMap = setUpMapImport();
 
@@ -50,37 +50,86 @@ describe('snapping', () => {
     },
   );
 
-  test('a destination on the center line ends the route on the sidewalk', async () => {
-    const map = await importMap({
+  describe('on a road of eight lanes', () => {
+    const drawing = {
       grid: `
           1
-        A=======M=======2====B`,
-      ways: {AMB: ROAD},
-      nodes: {M: CROSSWALK},
-    });
-    const route = map.getRoute('1', '2');
-
-    expect(getDistanceM(route.polyline.at(-1)!, map.points['2'])).toBeCloseTo(
-      8,
-      0,
-    );
-    expect(route.steps.at(-1)?.text).toContain('in the roadway');
-  });
-
-  test('a destination in the middle of a wide road has no route, but a start there begins on the sidewalk', async () => {
-    const map = await importMap({
-      grid: `
-          1
-
-        A=======M=======2====B`,
+                          3
+        A=======M=======2=========B`,
       ways: {AMB: {...ROAD, lanes: '8'}},
       nodes: {M: CROSSWALK},
+    };
+    let map: ImportedMap;
+
+    beforeAll(async () => {
+      map = await importMap(drawing);
     });
 
-    expect(map.findRoute('1', '2')).toBeNull();
-    expect(
-      getDistanceToRouteM(map.getRoute('2', '1'), map.points['2']),
-    ).toBeCloseTo(14, 0);
+    test('a destination on the center line ends the route on the sidewalk', () => {
+      const route = map.getRoute('1', '2');
+
+      expect(getDistanceToRouteM(route, map.points['2'])).toBeCloseTo(14, 0);
+    });
+
+    test('a start on the center line begins the route on the sidewalk', () => {
+      const route = map.getRoute('2', '1');
+
+      expect(getDistanceToRouteM(route, map.points['2'])).toBeCloseTo(14, 0);
+    });
+
+    test('no link leads to a destination in an outer lane', () => {
+      const route = map.getRoute('1', '3');
+
+      expect(getDistanceToRouteM(route, map.points['3'])).toBeCloseTo(4, 0);
+    });
+
+    test('the last step says that the destination is in the roadway', () => {
+      expect(map.getRoute('1', '2').steps.at(-1)?.text).toContain(
+        'in the roadway',
+      );
+    });
+  });
+
+  test('a destination between two carriageways ends the route on the sidewalk', async () => {
+    const map = await importMap({
+      grid: `
+          1
+
+        A=====================B
+                      2
+        C=====================D`,
+      ways: {AB: {...ROAD, lanes: '6'}, CD: {...ROAD, lanes: '6'}},
+    });
+
+    expect(map.getRoute('1', '2').steps.at(-1)?.text).toContain(
+      'in the roadway',
+    );
+  });
+
+  test.each([
+    ['1', '2', 'up'],
+    ['2', '1', 'down'],
+  ])(
+    'a dead-end flight between the path and a position is announced from %s to %s',
+    async (from, to, direction) => {
+      const map = await importMap({
+        grid: '1---------A##B 2',
+        ways: {'1A': FOOTWAY, AB: {...STAIRS, incline: 'up'}},
+      });
+
+      expect(
+        map.getRoute(from, to).steps.flatMap(step => step.stairs ?? []),
+      ).toMatchObject([{direction}]);
+    },
+  );
+
+  test('a destination at the first stair has no stairs step', async () => {
+    const map = await importMap({
+      grid: '1---------2##B',
+      ways: {'12': FOOTWAY, '2B': STAIRS},
+    });
+
+    expect(getHazards(map.getRoute('1', '2'))).toEqual([]);
   });
 
   test('a shop in a station building above the tracks is reached', async () => {

@@ -47,3 +47,8 @@ CREATE TABLE graph_obstacle (
   kind text NOT NULL CHECK (kind IN ('road', 'railway', 'water', 'barrier')),
   geom geometry(LineString, 4326) NOT NULL
 );
+
+-- The lanes and medians of the major roads, cut into small polygons.
+CREATE TABLE graph_roadway (
+  geom geometry(Polygon, 4326) NOT NULL
+);

@@ -1,3 +1,4 @@
+import type {Side} from '../../routing/Graph';
 import type {OsmTags} from '../osm/OsmElement';
 
 /** A road that a pedestrian never walks on and crosses only at a crossing edge. */
@@ -11,6 +12,8 @@ export interface RoadAttributes {
   /** Whether a sidewalk may be inferred on that side, in the direction of the OSM way. */
   allowsLeftSidewalk: boolean;
   allowsRightSidewalk: boolean;
+  /** True when a tag confirms a sidewalk on at least one side. */
+  hasTaggedSidewalk: boolean;
 }
 
 /** Lanes of a way without a `lanes` tag, near the median of the tagged ways in Seoul. */
@@ -48,15 +51,21 @@ export function isTunnel(tags: OsmTags): boolean {
   return hasTag(tags, 'tunnel') && tags.tunnel !== 'building_passage';
 }
 
-function allowsSidewalk(tags: OsmTags, side: 'left' | 'right'): boolean {
-  const sidewalk =
-    tags[`sidewalk:${side}`] ?? tags['sidewalk:both'] ?? tags.sidewalk;
+function getSidewalkTag(tags: OsmTags, side: Side): string {
+  return tags[`sidewalk:${side}`] ?? tags['sidewalk:both'] ?? tags.sidewalk;
+}
+
+function isSidewalkTagged(tags: OsmTags, side: Side): boolean {
+  return ['yes', 'both', side].includes(getSidewalkTag(tags, side));
+}
+
+function allowsSidewalk(tags: OsmTags, side: Side): boolean {
   const oppositeSide = side === 'left' ? 'right' : 'left';
   return (
     !CLASSES_WITHOUT_SIDEWALK.includes(tags.highway) &&
     tags.motorroad !== 'yes' &&
     tags.foot !== 'no' &&
-    !['no', 'none', oppositeSide].includes(sidewalk)
+    !['no', 'none', oppositeSide].includes(getSidewalkTag(tags, side))
   );
 }
 
@@ -95,5 +104,7 @@ export function classifyRoad(tags: OsmTags): RoadAttributes | null {
     isLink,
     allowsLeftSidewalk: allowsSidewalk(tags, 'left'),
     allowsRightSidewalk: allowsSidewalk(tags, 'right'),
+    hasTaggedSidewalk:
+      isSidewalkTagged(tags, 'left') || isSidewalkTagged(tags, 'right'),
   };
 }

@@ -7,6 +7,8 @@ const ROAD_SEARCH_RADIUS_M = 32;
 const REDUNDANCY_RADIUS_M = 12;
 /** The left of a one-way road is a median when another road lies this near, with no building between. */
 const MAX_MEDIAN_WIDTH_M = 25;
+/** A crosswalk this near a bridge shows that pedestrians reach it. */
+const BRIDGE_CROSSWALK_RADIUS_M = 30;
 
 const CUT_OUTLINE = `
   CREATE TEMP TABLE walk_outline_piece AS
@@ -16,18 +18,27 @@ const CUT_OUTLINE = `
   CROSS JOIN ST_DumpSegments(ST_Segmentize(roadway.geom, ${PIECE_LENGTH_M})) AS piece
   CROSS JOIN pg_temp.get_midpoint(piece.geom) AS midpoint
   CROSS JOIN LATERAL (
-    SELECT geom AS center_line, bearing, min_half_width_m, structure, is_one_way, is_link, allows_left_sidewalk, allows_right_sidewalk
+    SELECT geom AS center_line, bearing, min_half_width_m, structure, is_one_way, is_link,
+      allows_left_sidewalk, allows_right_sidewalk, road_id
     FROM walk_road_segment
     WHERE geom && ST_Expand(midpoint, ${ROAD_SEARCH_RADIUS_M})
     ORDER BY ST_Distance(geom, midpoint) - offset_m LIMIT 1
   ) AS road;`;
+
+/** A bridge over water or tracks can be for vehicles only and has no way out, so its sidewalk needs evidence. */
+const SELECT_WALKABLE_BRIDGES = `
+  CREATE TEMP TABLE walk_walkable_bridge AS
+  SELECT id FROM walk_surface_road AS road
+  WHERE structure = 'bridge' AND (has_tagged_sidewalk
+    OR EXISTS (SELECT FROM walk_crosswalk WHERE ST_DWithin(walk_crosswalk.geom, road.geom, ${BRIDGE_CROSSWALK_RADIUS_M})));`;
 
 const REMOVE_IMPLAUSIBLE_PIECES = `
   DELETE FROM walk_outline_piece AS piece
   WHERE NOT CASE WHEN is_on_right THEN allows_right_sidewalk ELSE allows_left_sidewalk END
     OR EXISTS (SELECT FROM walk_road_end WHERE is_open AND ST_DWithin(walk_road_end.geom, road_point, 0.01))
     OR EXISTS (SELECT FROM walk_obstacle AS obstacle WHERE ST_Intersects(obstacle.geom, piece.geom)
-      AND piece.structure = 'ground')
+      AND (piece.structure = 'ground'
+        OR (obstacle.kind IN ('water', 'railway') AND road_id NOT IN (SELECT id FROM walk_walkable_bridge))))
     OR (is_one_way AND NOT is_link AND NOT is_on_right AND EXISTS (
       SELECT FROM ST_MakeLine(midpoint, pg_temp.offset_point(midpoint, piece.bearing - pi() / 2, ${MAX_MEDIAN_WIDTH_M})) AS ray
       JOIN walk_road_segment AS other ON ST_Intersects(other.geom, ray)
@@ -64,6 +75,7 @@ const INSERT_LINES = `
 /** Adds the outline of the roadway to `walk_line`, wherever a sidewalk can plausibly be. */
 export const BUILD_INFERRED_SIDEWALKS = [
   CUT_OUTLINE,
+  SELECT_WALKABLE_BRIDGES,
   REMOVE_IMPLAUSIBLE_PIECES,
   INSERT_LINES,
 ].join('');

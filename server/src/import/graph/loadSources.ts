@@ -100,9 +100,11 @@ async function loadWays(client: ClientBase): Promise<void> {
     `CREATE TEMP TABLE walk_road AS
     SELECT id, name, name_en, node_ids, geom, structure, "laneCount" AS lane_count,
       "isLaneCountTagged" AS is_lane_count_tagged, "isOneWay" AS is_one_way, "isLink" AS is_link,
-      "allowsLeftSidewalk" AS allows_left_sidewalk, "allowsRightSidewalk" AS allows_right_sidewalk
+      "allowsLeftSidewalk" AS allows_left_sidewalk, "allowsRightSidewalk" AS allows_right_sidewalk,
+      "hasTaggedSidewalk" AS has_tagged_sidewalk
     FROM json_to_recordset($1) AS road (id bigint, structure text, "laneCount" integer, "isLaneCountTagged" boolean,
-      "isOneWay" boolean, "isLink" boolean, "allowsLeftSidewalk" boolean, "allowsRightSidewalk" boolean)
+      "isOneWay" boolean, "isLink" boolean, "allowsLeftSidewalk" boolean, "allowsRightSidewalk" boolean,
+      "hasTaggedSidewalk" boolean)
     JOIN walk_way USING (id)`,
     [classifyRows(rows, classifyRoad)],
   );

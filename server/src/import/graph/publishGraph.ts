@@ -1,3 +1,6 @@
+/** The roadway's outline is the inferred sidewalk. Nearer to it than this, a position can be at the curb. */
+const CURB_MARGIN_M = 3;
+
 const CROSSING_COLUMNS =
   'id, kind, road_name, road_name_en, length_m, has_signal, has_audible_signal, has_tactile_paving';
 
@@ -38,4 +41,10 @@ export const PUBLISH_GRAPH = `
     SELECT kind, geom FROM walk_obstacle WHERE kind <> 'railway'
     UNION ALL
     SELECT 'road', ST_Subdivide(geom, 8) FROM walk_surface_road
-  ) AS obstacle;`;
+  ) AS obstacle;
+
+  DELETE FROM graph_roadway;
+  INSERT INTO graph_roadway (geom)
+  SELECT ST_Transform((ST_Dump(tile)).geom, 4326)
+  FROM walk_roadway, ST_Subdivide(ST_Buffer(geom, -${CURB_MARGIN_M}, 'quad_segs=2'), 32) AS tile
+  WHERE ST_Dimension(tile) = 2;`;

@@ -1,6 +1,6 @@
 import type {Crossing, Language, Step} from '@gilnoon/domain';
 
-import {toCoordinates} from '../plane';
+import {roundToCentimeters, toCoordinates} from '../plane';
 import type {Walk} from '../traceWalk';
 import {type PathDescription, describePath} from './describePath';
 import {type Feature, findFeatures} from './findFeatures';
@@ -97,7 +97,7 @@ function toCrossing(
     ? {
         ...crossing,
         roadName: crossing.roadName?.[language] ?? null,
-        lengthM: Math.round(10 * (endM - startM)) / 10,
+        lengthM: roundToCentimeters(endM - startM),
       }
     : null;
 }
@@ -148,8 +148,10 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
       index,
       lat,
       lon,
-      offsetM,
-      distanceM: nextOffsetM - offsetM,
+      offsetM: roundToCentimeters(offsetM),
+      distanceM: roundToCentimeters(
+        roundToCentimeters(nextOffsetM) - roundToCentimeters(offsetM),
+      ),
       maneuver: getManeuver(
         getTurnAngleDeg(polyline, directionLimitsM, offsetM),
       ),
@@ -166,7 +168,7 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
   });
   const end = {
     ...polyline.coordinates[polyline.coordinates.length - 1],
-    offsetM: polyline.lengthM,
+    offsetM: roundToCentimeters(polyline.lengthM),
   };
   const {arrive, arriveBesideRoadway} = STEP_PHRASES[language];
   return [
