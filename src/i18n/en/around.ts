@@ -39,6 +39,7 @@ export default {
     heading: 'Arrived',
     headingNamed: 'Arrived at {{name}}',
     message: 'You have arrived',
+    inRoadway: 'Mapped in the roadway, stay on the sidewalk',
     repeat: 'Repeat',
     repeatLabel: 'Repeat the arrival message',
     dismiss: 'Close the arrival message',

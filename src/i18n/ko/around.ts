@@ -40,6 +40,7 @@ export default {
     heading: '도착',
     headingNamed: '{{name}} 도착',
     message: '도착했습니다',
+    inRoadway: '지도상 차도 안, 보도를 벗어나지 마세요',
     repeat: '다시 듣기',
     repeatLabel: '도착 안내 다시 듣기',
     dismiss: '도착 안내 닫기',

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {StatusLine} from '@/components/StatusLine';
 import type {GuidancePlan} from '@/guidance/GuidancePlan';
+import {endsBesideRoadway} from '@/guidance/route/endsBesideRoadway';
 import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {
   describeSituation,
@@ -44,6 +45,7 @@ export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
   const target = useMemo(() => toArrivalTarget(plan), [plan]);
   const {place, entrance} = plan;
   const note = joinPhrases([
+    endsBesideRoadway(plan.route) && t('arrival.inRoadway'),
     entrance === null && t('place:entrance.unknown'),
     entrance?.stepFree === false && t('place:entrance.hasSteps'),
   ]);
