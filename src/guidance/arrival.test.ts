@@ -39,11 +39,37 @@ test('9 m from the entrance is not an arrival', async () => {
   expect(walk.getView()?.state).toBe('active');
 });
 
+test('an earlier leg that passes within 8 m of the entrance arrives', async () => {
+  const walk = await startTestWalk(
+    createTestPlan([
+      [NORTH, 100],
+      [EAST, 6],
+      [SOUTH, 80],
+    ]),
+  );
+  await walk.walkTo(20);
+  expect(walk.getView()?.state).toBe('arrived');
+});
+
 test('arrival at a place without an entrance says "entrance unknown"', async () => {
   const walk = await startTestWalk(createCafePlan(5));
   await walk.walkTo(100);
   expect(walk.getSpeech().at(-1)).toMatch(
     /^You have arrived\..* Entrance unknown\./,
+  );
+});
+
+test('a destination in the roadway is reached on the sidewalk and gets no direction', async () => {
+  const {route, place, entrance} = createPlanBesidePath(18);
+  const walk = await startTestWalk({
+    ...STRAIGHT,
+    route: {...STRAIGHT.route, destination: route.destination},
+    place,
+    entrance,
+  });
+  await walk.walkTo(100);
+  expect(walk.getSpeech().at(-1)).toBe(
+    'You have arrived. The map puts Main entrance in the roadway. Stay on the sidewalk.',
   );
 });
 

@@ -66,6 +66,20 @@ describe('stored plan', () => {
     expect(app.getView()?.remainingDistanceM).toBeCloseTo(210, -1);
   });
 
+  test('resumed far from the route, gives the alert and no hour along the route', async () => {
+    const {keyValueStore} = (await startTestWalk(PLAN)).services;
+    const app = await launchGuidance({
+      keyValueStore,
+      position: getPosition(-80, 0),
+    });
+    app.controller.resumeStoredPlan();
+    await advanceSeconds(8);
+    expect(app.getSpeech()).toEqual([
+      'Off route. Finding a new route.',
+      'Guidance resumed.',
+    ]);
+  });
+
   test('an unreadable value is not offered', async () => {
     const keyValueStore = {
       ...createMemoryKeyValueStore(),

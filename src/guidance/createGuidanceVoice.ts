@@ -25,6 +25,7 @@ const UTTERANCE_KINDS: Record<GuidanceMessage['type'], UtteranceKind> = {
   current_instruction: 'instruction',
   repeat: 'instruction',
   wrong_way: 'instruction',
+  way_back: 'instruction',
   destination_direction: 'instruction',
   side_street: 'side_street',
   reroute_failed: 'notice',

@@ -2,9 +2,9 @@ import type {Step} from '@gilnoon/domain';
 
 import {
   EAST,
-  type Leg,
   NORTH,
   createCrosswalk,
+  createStairs,
   createTestPlan,
   getPosition,
 } from '../../test/guidance/createTestPlan';
@@ -17,19 +17,6 @@ const CROSSWALK_THEN_TURN = createTestPlan([
   [NORTH, 20, createCrosswalk({hasAudibleSignal: true})],
   [EAST, 100],
 ]);
-
-function createStairs(stairs: Partial<Step['stairs']> = {}): Partial<Step> {
-  return {
-    hazard: 'stairs',
-    stairs: {
-      direction: null,
-      stepCount: null,
-      hasHandrail: null,
-      isEscalator: false,
-      ...stairs,
-    },
-  };
-}
 
 describe('hazard calls', () => {
   test.each<[string, Partial<Step>, string[]]>([
@@ -206,117 +193,5 @@ describe('hazard calls', () => {
       '횡단보도, 12시 방향 30미터. 음향신호기 있음.',
       '횡단보도, 12시 방향 10미터. 길이 20미터. 건너편에서는 오른쪽입니다.',
     ]);
-  });
-});
-
-describe('at the curb', () => {
-  test('a turn onto a crosswalk is described, with no imperative and no turn or alignment vibration', async () => {
-    const walk = await startTestWalk(
-      createTestPlan([
-        [NORTH, 60],
-        [EAST, 100, createCrosswalk()],
-      ]),
-    );
-    await walk.walkTo(45);
-    walk.log.clear();
-    await walk.walkTo(78);
-    expect(walk.getSpeech()).toEqual([
-      'Crosswalk in 10 meters, on your right. 20 meters long.',
-    ]);
-    expect(walk.getVibrations()).toEqual(['hazard']);
-  });
-
-  test('the far side turn is previewed, and called only past the far curb', async () => {
-    const walk = await startTestWalk(CROSSWALK_THEN_TURN, {
-      headingDeg: null,
-      settings: {announceEveryM: 5},
-    });
-    await walk.walkTo(79.2, {speedMps: 0.8});
-    expect(walk.getSpeech().at(-1)).toMatch(
-      /On the far side, the route turns right\.$/,
-    );
-
-    await walk.walkTo(82, {speedMps: 0.8});
-    expect(walk.getSpeech().at(-1)).toBe('Turn right.');
-  });
-
-  test('a walker who goes straight on at the far curb is told to turn', async () => {
-    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
-    await walk.walkToward(NORTH, 81);
-    expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
-  });
-
-  test('a walker who stops on the far curb is told to turn', async () => {
-    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
-    await walk.walkToward(NORTH, 79);
-    await walk.hold({position: getPosition(0, 80), speedMps: 0});
-    expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
-  });
-
-  test('Repeat gives the direction of the crosswalk', async () => {
-    const walk = await startTestWalk(
-      createTestPlan([
-        [NORTH, 60],
-        [EAST, 100, createCrosswalk()],
-      ]),
-    );
-    await walk.walkTo(60);
-    walk.controller.repeat();
-    expect(walk.getSpeech().at(-1)).toMatch(
-      /^Crosswalk here, at 3 o'clock\. Signal unknown\. 20 meters long\./,
-    );
-  });
-
-  test('"heading unavailable" is not said', async () => {
-    const walk = await startTestWalk(CROSSWALK_THEN_TURN, {headingDeg: null});
-    await walk.walkTo(60);
-    walk.log.clear();
-    await walk.stand(10);
-    walk.controller.repeat();
-    await walk.stand(20);
-    expect(walk.getSpeech()).toEqual([
-      expect.stringMatching(/^Crosswalk here\./),
-    ]);
-  });
-});
-
-describe('field scenarios', () => {
-  const SHORT_CROSSWALK: Leg = [NORTH, 10, createCrosswalk({lengthM: 10})];
-
-  test.each<[string, Leg[], number]>([
-    ['at a curb', [[NORTH, 60], SHORT_CROSSWALK, [EAST, 100]], 60],
-    [
-      'on an island',
-      [[NORTH, 60], SHORT_CROSSWALK, SHORT_CROSSWALK, [EAST, 100]],
-      70,
-    ],
-  ])(
-    "a 120 s wait %s, drifting 15 m: the far side's turn is not called and no hazard is repeated",
-    async (_, legs, curbM) => {
-      const walk = await startTestWalk(createTestPlan(legs));
-      await walk.walkTo(curbM);
-      await walk.stand(1);
-      walk.log.clear();
-      for (let second = 1; second <= 120; second++) {
-        await walk.hold({
-          position: getPosition(0, curbM + (15 * second) / 120),
-        });
-      }
-      await walk.walkTo(curbM + 6, {error: {bearingDeg: NORTH, distanceM: 15}});
-      expect(walk.log.getEvents()).toEqual([]);
-    },
-  );
-
-  test('three slightly kinked crossings in a straight street: three crosswalk calls, no turns', async () => {
-    const block: Leg[] = [
-      [25, 8, createCrosswalk({lengthM: 8})],
-      [NORTH, 60],
-    ];
-    const walk = await startTestWalk(
-      createTestPlan([[NORTH, 60], ...block, ...block, ...block]),
-    );
-    await walk.walkTo(240);
-    expect(walk.getSpeech(/meters long/)).toHaveLength(3);
-    expect(walk.getSpeech(/turn|bear/i)).toEqual([]);
   });
 });

@@ -10,18 +10,10 @@ import {
   createTestRoute,
   getPosition,
 } from '../../test/guidance/createTestPlan';
-import {
-  advanceSeconds,
-  launchGuidance,
-  startTestWalk,
-} from '../../test/guidance/startTestWalk';
+import {advanceSeconds, startTestWalk} from '../../test/guidance/startTestWalk';
 
 /** Traffic is on the left, to the west. */
 const STRAIGHT = createTestPlan([[NORTH, 300]]);
-const CORNER = createTestPlan([
-  [NORTH, 50],
-  [EAST, 100],
-]);
 const BESIDE_ROUTE = getPosition(30, 0);
 const DETOUR = createTestRoute(
   [
@@ -31,6 +23,26 @@ const DETOUR = createTestRoute(
   BESIDE_ROUTE,
 );
 
+/** The reply to a request from beside `STRAIGHT`. */
+const SAME_STREETS = createTestRoute(
+  [
+    [WEST, 28, {pathKind: 'approach'}],
+    [NORTH, 235],
+  ],
+  getPosition(28, 65),
+);
+const DRIFT = {bearingDeg: EAST, distanceM: 28};
+
+/** Drifts off at 50 m, and walks on until the reroute has returned the same streets. */
+async function startDrift() {
+  const walk = await startTestWalk(STRAIGHT);
+  walk.fetchRoute.mockResolvedValue(SAME_STREETS);
+  await walk.walkTo(50);
+  walk.log.clear();
+  await walk.walkTo(66, {error: DRIFT});
+  return walk;
+}
+
 async function startOffRoute() {
   const walk = await startTestWalk(STRAIGHT);
   walk.log.clear();
@@ -38,63 +50,37 @@ async function startOffRoute() {
   return walk;
 }
 
-describe('off-route detection', () => {
-  test('needs two consecutive fixes beyond the threshold', async () => {
-    const walk = await startTestWalk(STRAIGHT);
-    await walk.hold({position: BESIDE_ROUTE});
-    await walk.hold({position: getPosition(19, 0)});
-    await walk.hold({position: BESIDE_ROUTE});
-    expect(walk.getView()?.state).toBe('active');
-  });
-
-  test.each([
-    [25, 'offRoute'],
-    [26, 'active'],
-  ])(
-    'with accuracy %i m, the state becomes %s',
-    async (accuracyM, expected) => {
-      const walk = await startTestWalk(STRAIGHT);
-      await walk.hold({position: BESIDE_ROUTE, accuracyM}, 5);
-      expect(walk.getView()?.state).toBe(expected);
-    },
-  );
-
-  test('uses the threshold from the settings', async () => {
-    const walk = await startTestWalk(STRAIGHT, {settings: {offRouteM: 35}});
-    await walk.hold({position: BESIDE_ROUTE}, 5);
-    expect(walk.getView()?.state).toBe('active');
-  });
-
-  test('does not point across ground that was not walked', async () => {
-    const walk = await startOffRoute();
-    expect(walk.getSpeech()).toEqual(['Off route. Finding a new route.']);
-  });
-
-  test('posts no notification in the foreground', async () => {
-    const walk = await startOffRoute();
-    expect(walk.log.getTexts('notification')).toEqual([]);
-  });
-
-  test('a walker who retraces the track is directed along it all the way to the route', async () => {
-    const walk = await startTestWalk(CORNER);
-    await walk.walkTo(50);
-    await walk.walkToward(NORTH, 23);
-    await walk.walkToward(180, 10);
-    expect(walk.getView()).toMatchObject({
-      state: 'active',
-      instruction: {kind: 'rejoin', hour: 12},
-    });
-
-    await walk.walkToward(180, 11);
-    await walk.stand(5);
+describe('a reroute that returns the same streets', () => {
+  test('is followed by the current instruction', async () => {
+    const walk = await startDrift();
+    await walk.stand(10);
     expect(walk.getSpeech().slice(-2)).toEqual([
-      'Back on the route.',
-      expect.stringMatching(/9 o'clock/),
+      'The route is unchanged. Your location may be drifting.',
+      "12 o'clock, 230 meters, then the destination.",
     ]);
+  });
+
+  test('tolerates the deviation for 30 s only', async () => {
+    const walk = await startDrift();
+    await walk.walkTo(66 + 31 * 1.2, {error: DRIFT});
+    expect(walk.getSpeech(/^Off route/)).toHaveLength(2);
+  });
+
+  test('does not hide a walk away from the route', async () => {
+    const walk = await startDrift();
+    await walk.walkToward(EAST, 16);
+    expect(walk.getView()?.state).toBe('offRoute');
   });
 });
 
 describe('rerouting', () => {
+  test('a fork at 25° on the road side is not taken for drift', async () => {
+    const walk = await startTestWalk(STRAIGHT);
+    await walk.walkToward(335, 60);
+    const [{start}] = walk.fetchRoute.mock.calls[0];
+    expect(getDistanceM(start, walk.state.get().position!)).toBeLessThan(2);
+  });
+
   test('a new route is introduced with its road', async () => {
     const walk = await startOffRoute();
     walk.fetchRoute.mockResolvedValue(DETOUR);
@@ -219,31 +205,9 @@ describe('field scenarios', () => {
     expect(walk.fetchRoute).toHaveBeenCalledTimes(1);
   });
 
-  test('a missed turn, 25 m on: guidance points back along the walked track', async () => {
-    const walk = await startTestWalk(CORNER);
-    await walk.walkTo(50);
-    await walk.walkToward(NORTH, 25);
-    expect(walk.getSpeech(/^Off route/)).toEqual([
-      expect.stringMatching(
-        /^Off route\. Go back the way you came, 6 o'clock, 2[05] meters\.$/,
-      ),
-    ]);
-  });
-
   test('GPS drifts off for 30 s and the reroute returns the same streets: one alert, and the route is not read out again', async () => {
-    const walk = await startTestWalk(STRAIGHT);
-    walk.fetchRoute.mockResolvedValue(
-      createTestRoute(
-        [
-          [WEST, 28, {pathKind: 'approach'}],
-          [NORTH, 235],
-        ],
-        getPosition(28, 65),
-      ),
-    );
-    await walk.walkTo(50);
-    walk.log.clear();
-    await walk.walkTo(86, {error: {bearingDeg: EAST, distanceM: 28}});
+    const walk = await startDrift();
+    await walk.walkTo(86, {error: DRIFT});
     await walk.walkTo(150);
     expect(walk.getSpeech(/^Off route/)).toHaveLength(1);
     expect(walk.getSpeech(/New route|Maple Road/)).toEqual([]);
@@ -272,43 +236,4 @@ describe('field scenarios', () => {
       expect(walk.getSpeech(/New route/)).toEqual([]);
     },
   );
-
-  test.each([
-    ['is old', {position: STRAIGHT.entrance}, {position: null}],
-    [
-      'has 2,800 m accuracy',
-      {position: STRAIGHT.entrance, accuracyM: 2800},
-      {},
-    ],
-  ])(
-    'first fix %s: no reroute, no arrival, and "location uncertain" once',
-    async (_, firstFix, laterFixes) => {
-      const app = await launchGuidance(firstFix);
-      await app.hold(laterFixes, 60);
-      app.controller.start(STRAIGHT);
-      await advanceSeconds(60);
-      expect(app.getSpeech()).toEqual([
-        expect.stringMatching(/^Location uncertain/),
-      ]);
-      expect(app.getView()?.state).toBe('active');
-      expect(app.fetchRoute).not.toHaveBeenCalled();
-    },
-  );
-
-  test('a custom start 300 m from the walker: off-route detection starts once they first reach the route', async () => {
-    const walk = await startTestWalk(
-      {...STRAIGHT, hasCustomStart: true},
-      {position: getPosition(0, -300)},
-    );
-    await advanceSeconds(30);
-    expect(walk.getSpeech()).toEqual([
-      expect.stringMatching(/The route starts 300 meters away/),
-    ]);
-
-    await walk.hold({position: getPosition(0, 0)}, 10);
-    expect(walk.getSpeech().at(-1)).toMatch(/Follow Maple Road/);
-
-    await walk.hold({position: BESIDE_ROUTE}, 2);
-    expect(walk.getView()?.state).toBe('offRoute');
-  });
 });

@@ -14,6 +14,8 @@ import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
 
 export const [NORTH, EAST, SOUTH, WEST] = [0, 90, 180, 270];
 
+const LIBRARY = getSamplePlace('Gangnam Library');
+
 /** A bearing, a length and the properties of the step that begins the leg. */
 export type Leg = [bearingDeg: number, lengthM: number, step?: Partial<Step>];
 
@@ -40,6 +42,21 @@ export function createCrosswalk(
       hasTactilePaving: null,
       endsOnIsland: false,
       ...crossing,
+    },
+  };
+}
+
+export function createStairs(
+  stairs: Partial<Step['stairs']> = {},
+): Partial<Step> {
+  return {
+    hazard: 'stairs',
+    stairs: {
+      direction: null,
+      stepCount: null,
+      hasHandrail: null,
+      isEscalator: false,
+      ...stairs,
     },
   };
 }
@@ -88,11 +105,10 @@ export function createTestRoute(legs: Leg[], start = getPosition(0, 0)): Route {
 export function createTestPlan(legs: Leg[]): GuidancePlan {
   const route = createTestRoute(legs);
   const {lat, lon} = route.destination;
-  const place = getSamplePlace('Gangnam Library');
   return {
     route,
     place: {
-      ...place,
+      ...LIBRARY,
       lat,
       lon,
       name: 'Library',
@@ -100,7 +116,7 @@ export function createTestPlan(legs: Leg[]): GuidancePlan {
       floor: null,
     },
     entrance: {
-      ...place.entrances[0],
+      ...LIBRARY.entrances[0],
       lat,
       lon,
       label: 'Main entrance',

@@ -32,6 +32,7 @@ export type GuidanceMessage =
   | {type: 'progress'}
   | {type: 'wrong_way'}
   | {type: 'off_route'}
+  | {type: 'way_back'}
   | {type: 'reroute_failed'; code: BackendErrorCode}
   | {type: 'route_unchanged'}
   | {type: 'back_on_route'}

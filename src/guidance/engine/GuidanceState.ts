@@ -1,3 +1,4 @@
+import type {VibrationPattern} from '@/services/feedback';
 import type {LocationFix} from '@/services/sensors';
 import type {Coordinates, RouteState} from '@gilnoon/domain';
 
@@ -8,7 +9,7 @@ import type {RouteMatch} from '../route/routeMatcher';
 import type {Conditions} from './GuidanceEvent';
 import type {HazardMarkM, RouteIntroduction} from './GuidanceMessage';
 import {INITIAL_MOTION, type Motion} from './motion';
-import type {TrackPoint} from './walkedTrack';
+import type {TrackPoint, WayBack} from './walkedTrack';
 
 const MIN_BACKWARD_FIX_COUNT = 5;
 
@@ -53,8 +54,8 @@ interface RouteProgress {
   offRouteFixCount: number;
   reroute: RerouteStatus | null;
   hasAnnouncedRerouteFailure: boolean;
-  /** The length of the way back when it was last spoken. */
-  announcedWayBackM: number | null;
+  /** The way back when it was last spoken. */
+  announcedWayBack: WayBack | null;
   isRejoining: boolean;
   /** Extends the off-route threshold after a reroute has shown that the deviation is GPS drift. */
   driftAllowance: {distanceM: number; endMs: number} | null;
@@ -73,14 +74,14 @@ export interface GuidanceState extends RouteProgress {
   /** What is spoken as soon as the location allows. */
   dueBriefing: RouteIntroduction | 'instruction' | null;
   rerouteRequestId: number;
-  /** Where Pause was pressed; `null` once the reminder has been given. */
-  pausePosition: Coordinates | null;
+  /** Set from Pause until the reminder. `position` is where the pause began, or `null` before the first fix. */
+  pauseReminder: {position: Coordinates | null} | null;
 
   /** Set from "heading unavailable" until the heading has been back for a while. */
   headingLoss: {recoveredAtMs: number | null} | null;
   /** The alignment vibration is awaited up to this offset. */
   alignmentEndM: number | null;
-  lastVibrationMs: number;
+  lastVibration: {pattern: VibrationPattern; startMs: number} | null;
 }
 
 export function createRouteProgress(plan: GuidancePlan): RouteProgress {
@@ -105,7 +106,7 @@ export function createRouteProgress(plan: GuidancePlan): RouteProgress {
     offRouteFixCount: 0,
     reroute: null,
     hasAnnouncedRerouteFailure: false,
-    announcedWayBackM: null,
+    announcedWayBack: null,
     isRejoining: false,
     driftAllowance: null,
   };
@@ -128,10 +129,10 @@ export function createGuidanceState(
     motion: INITIAL_MOTION,
     dueBriefing: storedOffsetM === null ? 'started' : 'continued',
     rerouteRequestId: 0,
-    pausePosition: null,
+    pauseReminder: null,
     headingLoss: null,
     alignmentEndM: null,
-    lastVibrationMs: -Infinity,
+    lastVibration: null,
   };
 }
 

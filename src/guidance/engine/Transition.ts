@@ -4,9 +4,6 @@ import type {GuidanceEffect} from './GuidanceEvent';
 import type {GuidanceMessage} from './GuidanceMessage';
 import type {GuidanceState} from './GuidanceState';
 
-/** About the length of a turn or hazard pattern. */
-const VIBRATION_DURATION_MS = 900;
-
 export interface Transition {
   state: GuidanceState;
   effects: GuidanceEffect[];
@@ -36,19 +33,6 @@ export function createSpeech(message: GuidanceMessage): GuidanceEffect {
 
 export function createVibration(pattern: VibrationPattern): GuidanceEffect {
   return {type: 'vibrate', pattern};
-}
-
-export function hasVibration({effects}: Transition): boolean {
-  return effects.some(({type}) => type === 'vibrate');
-}
-
-/** A new pattern replaces the one that is playing. */
-export function isVibrating(transition: Transition): boolean {
-  const {conditions, lastVibrationMs} = transition.state;
-  return (
-    hasVibration(transition) ||
-    Math.abs(conditions.nowMs - lastVibrationMs) < VIBRATION_DURATION_MS
-  );
 }
 
 export function hasMessage(

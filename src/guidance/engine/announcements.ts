@@ -1,3 +1,5 @@
+import type {Step} from '@gilnoon/domain';
+
 import {getNextTarget} from '../route/guidedRoute';
 import type {GuidanceMessage} from './GuidanceMessage';
 import {type GuidanceState, isDirecting, isWalkingBack} from './GuidanceState';
@@ -8,8 +10,9 @@ import {
   hasMessage,
 } from './Transition';
 import {getCurrentCrosswalk} from './curb';
-import {HAZARD_MARKS_M, MARK_TOLERANCE_M} from './hazards';
+import {HAZARD_MARKS_M, MARK_TOLERANCE_M, getUpcomingHazards} from './hazards';
 import {getTurnPointer} from './instruction';
+import {isFixOffRoute} from './offRoute';
 import {
   CORNER_RADIUS_M,
   MESSAGE_LENGTH_M,
@@ -35,8 +38,8 @@ export const DIRECTION_MESSAGES: GuidanceMessage['type'][] = [
 
 /** Speaks the route's introduction, or the current instruction after a gap in guidance. */
 export function announceBriefing(transition: Transition): Transition {
-  const {dueBriefing, isLocationUncertain, routeState, instruction} =
-    transition.state;
+  const {state} = transition;
+  const {dueBriefing, isLocationUncertain, routeState, instruction} = state;
   if (
     dueBriefing === null ||
     isLocationUncertain ||
@@ -44,9 +47,18 @@ export function announceBriefing(transition: Transition): Transition {
   ) {
     return transition;
   }
+  // An hour along the route would point across unknown ground. The next fixes bring the alert or end the wait.
+  if (
+    routeState === 'active' &&
+    (dueBriefing === 'instruction' || dueBriefing === 'continued') &&
+    isFixOffRoute(state)
+  ) {
+    return transition;
+  }
+  const calledHazards = getCalledHazards(transition);
   const isInstructionCalled =
     hasMessage(transition, ['turn', 'near_destination', 'off_route']) ||
-    (hasMessage(transition, ['hazard']) && instruction.kind === 'hazard');
+    (instruction.kind === 'hazard' && calledHazards.includes(instruction.step));
   const briefed = applyChanges(transition, {dueBriefing: null});
   if (dueBriefing !== 'instruction') {
     return addMessage(briefed, {
@@ -55,20 +67,34 @@ export function announceBriefing(transition: Transition): Transition {
       hasInstruction: !isInstructionCalled,
     });
   }
-  if (isInstructionCalled) {
-    return briefed;
+  const hasUncalledHazard =
+    isDirecting(state) &&
+    getUpcomingHazards(state).some(step => !calledHazards.includes(step));
+  if (hasUncalledHazard) {
+    return addMessage(briefed, {type: 'current_instruction'});
   }
-  return addMessage(briefed, {
-    type: hasMessage(transition, ['hazard'])
-      ? 'next_instruction'
-      : 'current_instruction',
-  });
+  return isInstructionCalled
+    ? briefed
+    : addMessage(briefed, {
+        type:
+          calledHazards.length > 0 && isDirecting(state)
+            ? 'next_instruction'
+            : 'current_instruction',
+      });
+}
+
+function getCalledHazards({effects}: Transition): Step[] {
+  return effects.flatMap(effect =>
+    effect.type === 'speak' && effect.message.type === 'hazard'
+      ? effect.message.calls.map(({step}) => step)
+      : [],
+  );
 }
 
 /** Speaks the instruction for each new target, and then progress at the announce interval. */
 export function announceProgress(transition: Transition): Transition {
   const {state} = transition;
-  if (!isDirecting(state)) {
+  if (!isDirecting(state) || state.dueBriefing !== null) {
     return transition;
   }
   const isAnnounced = hasMessage(transition, DIRECTION_MESSAGES);

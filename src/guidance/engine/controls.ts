@@ -14,7 +14,7 @@ export function pauseGuidance(transition: Transition): Transition {
     transition,
     {
       routeState: 'paused',
-      pausePosition: fix,
+      pauseReminder: {position: fix},
       reroute: null,
       offRouteFixCount: 0,
       isRejoining: false,
@@ -32,7 +32,7 @@ export function resumeGuidance(transition: Transition): Transition {
     transition,
     {
       routeState: 'active',
-      pausePosition: null,
+      pauseReminder: null,
       dueBriefing: dueBriefing ?? 'instruction',
     },
     {type: 'confirm', control: 'resumed'},
@@ -51,15 +51,17 @@ export function endGuidance(transition: Transition): Transition {
 }
 
 export function remindOfPause(transition: Transition): Transition {
-  const {pausePosition, fix} = transition.state;
-  const hasWalkedOn =
-    pausePosition !== null &&
-    fix !== null &&
-    getDistanceM(pausePosition, fix) >= PAUSE_REMINDER_M;
-  return hasWalkedOn
+  const {pauseReminder, fix} = transition.state;
+  if (pauseReminder === null || fix === null) {
+    return transition;
+  }
+  if (pauseReminder.position === null) {
+    return applyChanges(transition, {pauseReminder: {position: fix}});
+  }
+  return getDistanceM(pauseReminder.position, fix) >= PAUSE_REMINDER_M
     ? applyChanges(
         transition,
-        {pausePosition: null},
+        {pauseReminder: null},
         createSpeech({type: 'pause_reminder'}),
       )
     : transition;

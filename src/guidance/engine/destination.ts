@@ -6,6 +6,7 @@ import {
 } from '@gilnoon/domain';
 
 import type {DestinationPointer} from '../Instruction';
+import {endsBesideRoadway} from '../route/endsBesideRoadway';
 import {getHazardEndM, getRouteBearingDeg} from '../route/guidedRoute';
 import {getRelativeSide} from '../route/relativeSide';
 import {getCoordinatesAt} from '../route/routeLine';
@@ -50,17 +51,13 @@ export function getDestinationPointer(
 
 export function detectArrival(transition: Transition): Transition {
   const {state} = transition;
-  const {fix, match, route} = state;
-  if (!isTracking(state) || state.routeState !== 'active' || !fix || !match) {
-    return transition;
-  }
-  const distanceM = getDistanceM(fix, getDestination(state));
-  const isOnEarlierLeg =
-    !hasStoodStill(state) &&
-    route.pathEnd.offsetM - state.offsetM > FINAL_STRETCH_M &&
-    state.routeDistanceM < distanceM &&
-    getMatchDistanceM(match) < ARRIVAL_RADIUS_M * 2;
-  if (distanceM > ARRIVAL_RADIUS_M + ARRIVAL_TOLERANCE_M || isOnEarlierLeg) {
+  if (
+    !isTracking(state) ||
+    state.routeState !== 'active' ||
+    state.fix === null ||
+    !isWithinArrivalRadius(state, state.fix) ||
+    isErrorOnEarlierLeg(state)
+  ) {
     return transition;
   }
   return applyChanges(
@@ -68,6 +65,29 @@ export function detectArrival(transition: Transition): Transition {
     {routeState: 'arrived'},
     createSpeech({type: 'arrival'}),
     createVibration('arrival'),
+  );
+}
+
+function isWithinArrivalRadius(
+  state: GuidanceState,
+  position: Coordinates,
+): boolean {
+  return (
+    getDistanceM(position, getDestination(state)) <=
+    ARRIVAL_RADIUS_M + ARRIVAL_TOLERANCE_M
+  );
+}
+
+/** True if the walker is on a leg that passes outside the radius, and only GPS error puts the fix inside it. */
+function isErrorOnEarlierLeg(state: GuidanceState): boolean {
+  const {route, offsetM, match, routeDistanceM} = state;
+  return (
+    match !== null &&
+    getMatchDistanceM(match) < ARRIVAL_RADIUS_M * 2 &&
+    route.pathEnd.offsetM - offsetM > FINAL_STRETCH_M &&
+    !isWithinArrivalRadius(state, getCoordinatesAt(route.line, offsetM)) &&
+    routeDistanceM < getDestinationPointer(state).distanceM &&
+    !hasStoodStill(state)
   );
 }
 
@@ -156,5 +176,8 @@ function isInReach(state: GuidanceState): boolean {
 }
 
 function getDestination({plan}: GuidanceState): Coordinates {
-  return plan.entrance ?? plan.place;
+  const {polyline} = plan.route;
+  return endsBesideRoadway(plan.route)
+    ? polyline[polyline.length - 1]
+    : (plan.entrance ?? plan.place);
 }

@@ -1,18 +1,14 @@
-import {getStableClockHour} from '@/position/stableClockHour';
 import {type Step, getDistanceM} from '@gilnoon/domain';
 
 import type {Instruction, Pointer} from '../Instruction';
-import {
-  getHazardEndM,
-  getNextTarget,
-  getRouteBearingDeg,
-} from '../route/guidedRoute';
+import {getHazardEndM, getNextTarget} from '../route/guidedRoute';
 import {getManeuverSide} from '../route/relativeSide';
 import type {GuidanceState} from './GuidanceState';
 import {type Transition, applyChanges} from './Transition';
 import {getCurrentCrosswalk} from './curb';
 import {getDestinationPointer} from './destination';
 import {getUpcomingHazards, getUpcomingSideStreets} from './hazards';
+import {getHour, getRouteHour} from './hours';
 import {CORNER_RADIUS_M, getCurrentTurn} from './turns';
 import {findWayBack} from './walkedTrack';
 
@@ -119,18 +115,4 @@ function getWayBackPointer(state: GuidanceState): Pointer | null {
       distanceM: wayBack.distanceM,
     }
   );
-}
-
-function getRouteHour(state: GuidanceState, offsetM: number): number | null {
-  return getHour(state, getRouteBearingDeg(state.route, offsetM));
-}
-
-function getHour(state: GuidanceState, bearingDeg: number): number | null {
-  const {instruction, conditions} = state;
-  const pointer =
-    instruction.kind === 'off_route' ? instruction.wayBack : instruction;
-  const previousHour = pointer && 'hour' in pointer ? pointer.hour : null;
-  return conditions.headingDeg === null
-    ? null
-    : getStableClockHour(bearingDeg, conditions.headingDeg, previousHour);
 }

@@ -54,6 +54,7 @@ export function locateOnRoute(transition: Transition): Transition {
     lat: fix.lat,
     lon: fix.lon,
     routeDistanceM,
+    isWalking: motion.stop === null,
     courseDeg,
   });
   return applyChanges(transition, {

@@ -1,3 +1,5 @@
+import {getAngleDifferenceDeg} from '@gilnoon/domain';
+
 import {type GuidanceState, isTracking} from './GuidanceState';
 import {
   type Transition,
@@ -5,8 +7,8 @@ import {
   createSpeech,
   createVibration,
 } from './Transition';
-import {REROUTE_DELAY_MS} from './reroute';
-import {findWayBack} from './walkedTrack';
+import {REROUTE_DELAY_MS, hasWalkedAway} from './reroute';
+import {type WayBack, findWayBack} from './walkedTrack';
 
 const MAX_ACCURACY_M = 25;
 const REQUIRED_FIX_COUNT = 2;
@@ -14,6 +16,7 @@ const REQUIRED_FIX_COUNT = 2;
 const REJOINED_DISTANCE_M = 4;
 /** Retracing has ended when the way back has grown by this much. */
 const ABANDONED_WAY_BACK_M = 10;
+const TRACK_BEND_DEG = 60;
 
 /** Runs once per fix, because it counts fixes. It judges the unfiltered fix. */
 export function detectDeviation(transition: Transition): Transition {
@@ -22,19 +25,38 @@ export function detectDeviation(transition: Transition): Transition {
   }
   const current = expireDriftAllowance(transition);
   const {state} = current;
-  const thresholdM =
-    state.conditions.settings.offRouteM +
-    (state.driftAllowance?.distanceM ?? 0);
-  const isBeyondThreshold = state.routeDistanceM > thresholdM;
   if (state.routeState === 'offRoute') {
-    return isBeyondThreshold ? repeatWayBack(current) : returnToRoute(current);
+    if (!isBeyondThreshold(state)) {
+      return returnToRoute(current);
+    }
+    return state.hasAnnouncedRerouteFailure ? repeatWayBack(current) : current;
   }
-  const isAccurate = (state.fix?.accuracyM ?? Infinity) <= MAX_ACCURACY_M;
-  const offRouteFixCount =
-    isBeyondThreshold && isAccurate ? state.offRouteFixCount + 1 : 0;
+  const offRouteFixCount = isFixOffRoute(state)
+    ? state.offRouteFixCount + 1
+    : 0;
   return offRouteFixCount >= REQUIRED_FIX_COUNT
     ? alertOffRoute(current)
     : finishRejoining(applyChanges(current, {offRouteFixCount}));
+}
+
+/** True if the last fix counts toward the off-route alert. */
+export function isFixOffRoute(state: GuidanceState): boolean {
+  return (
+    isTracking(state) &&
+    isBeyondThreshold(state) &&
+    (state.fix?.accuracyM ?? Infinity) <= MAX_ACCURACY_M
+  );
+}
+
+function isBeyondThreshold({
+  routeDistanceM,
+  conditions,
+  driftAllowance,
+}: GuidanceState): boolean {
+  return (
+    routeDistanceM >
+    conditions.settings.offRouteM + (driftAllowance?.distanceM ?? 0)
+  );
 }
 
 function alertOffRoute(transition: Transition): Transition {
@@ -47,7 +69,7 @@ function alertOffRoute(transition: Transition): Transition {
       offRouteFixCount: 0,
       reroute: {phase: 'waiting', requestAtMs: nowMs + REROUTE_DELAY_MS},
       hasAnnouncedRerouteFailure: false,
-      announcedWayBackM: getWayBackM(state),
+      announcedWayBack: getWayBack(state),
       isRejoining: false,
     },
     createSpeech({type: 'off_route'}),
@@ -58,20 +80,26 @@ function alertOffRoute(transition: Transition): Transition {
     : applyChanges(alerted, {}, {type: 'notify_off_route'});
 }
 
-/** While rerouting fails, the way back is the only guidance, so it is repeated at the announce interval. */
+/** While rerouting fails or the walker retraces the track, the way back is the only guidance. It is spoken at the announce interval and where the track bends. */
 function repeatWayBack(transition: Transition): Transition {
   const {state} = transition;
-  const wayBackM = getWayBackM(state);
+  const wayBack = getWayBack(state);
+  const {announcedWayBack, conditions} = state;
+  if (wayBack === null) {
+    return transition;
+  }
   const isDue =
-    state.hasAnnouncedRerouteFailure &&
-    wayBackM !== null &&
-    Math.abs(wayBackM - (state.announcedWayBackM ?? 0)) >=
-      state.conditions.settings.announceEveryM;
+    announcedWayBack === null ||
+    Math.abs(wayBack.distanceM - announcedWayBack.distanceM) >=
+      conditions.settings.announceEveryM ||
+    Math.abs(
+      getAngleDifferenceDeg(wayBack.bearingDeg, announcedWayBack.bearingDeg),
+    ) >= TRACK_BEND_DEG;
   return isDue
     ? applyChanges(
         transition,
-        {announcedWayBackM: wayBackM},
-        createSpeech({type: 'progress'}),
+        {announcedWayBack: wayBack},
+        createSpeech({type: 'way_back'}),
       )
     : transition;
 }
@@ -79,17 +107,17 @@ function repeatWayBack(transition: Transition): Transition {
 /** At the threshold the route is still 15 m or more away, so a walker who is retracing the track continues along it. */
 function returnToRoute(transition: Transition): Transition {
   const {state} = transition;
-  const wayBackM = getWayBackM(state);
+  const wayBack = getWayBack(state);
   const isRetracing =
     state.motion.stop === null &&
-    wayBackM !== null &&
-    wayBackM < (state.announcedWayBackM ?? 0);
+    wayBack !== null &&
+    wayBack.distanceM < (state.announcedWayBack?.distanceM ?? 0);
   return finishRejoining(
     applyChanges(transition, {
       routeState: 'active',
       reroute: null,
       isRejoining: true,
-      announcedWayBackM: isRetracing ? wayBackM : null,
+      announcedWayBack: isRetracing ? wayBack : null,
       dueBriefing: state.dueBriefing ?? 'instruction',
     }),
   );
@@ -100,15 +128,15 @@ function finishRejoining(transition: Transition): Transition {
   if (!state.isRejoining) {
     return transition;
   }
-  const wayBackM = getWayBackM(state);
+  const wayBack = getWayBack(state);
   const isRetracing =
     state.routeDistanceM > REJOINED_DISTANCE_M &&
-    wayBackM !== null &&
-    state.announcedWayBackM !== null &&
-    wayBackM > REJOINED_DISTANCE_M &&
-    wayBackM < state.announcedWayBackM + ABANDONED_WAY_BACK_M;
+    wayBack !== null &&
+    state.announcedWayBack !== null &&
+    wayBack.distanceM > REJOINED_DISTANCE_M &&
+    wayBack.distanceM < state.announcedWayBack.distanceM + ABANDONED_WAY_BACK_M;
   return isRetracing
-    ? transition
+    ? repeatWayBack(transition)
     : applyChanges(
         transition,
         {isRejoining: false, dueBriefing: state.dueBriefing ?? 'instruction'},
@@ -121,12 +149,13 @@ function expireDriftAllowance(transition: Transition): Transition {
   const hasExpired =
     driftAllowance !== null &&
     (conditions.nowMs >= driftAllowance.endMs ||
-      routeDistanceM <= conditions.settings.offRouteM / 2);
+      routeDistanceM <= conditions.settings.offRouteM / 2 ||
+      hasWalkedAway(transition.state));
   return hasExpired
     ? applyChanges(transition, {driftAllowance: null})
     : transition;
 }
 
-function getWayBackM({track, fix}: GuidanceState): number | null {
-  return (fix && findWayBack(track, fix)?.distanceM) ?? null;
+function getWayBack({track, fix}: GuidanceState): WayBack | null {
+  return fix && findWayBack(track, fix);
 }

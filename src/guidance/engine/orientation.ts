@@ -8,12 +8,11 @@ import {
   createSpeech,
   createVibration,
   hasMessage,
-  hasVibration,
-  isVibrating,
 } from './Transition';
 import {DIRECTION_MESSAGES} from './announcements';
 import {getCurrentCrosswalk} from './curb';
 import {getCurrentTurn} from './turns';
+import {isVibrating} from './vibration';
 
 /** The course comes and goes at about 1 m/s. A shorter return does not end the loss. */
 const HEADING_RECOVERY_MS = 60_000;
@@ -62,13 +61,6 @@ export function trackHeadingRecovery(transition: Transition): Transition {
   return applyChanges(transition, {
     headingLoss: isOver ? null : {recoveredAtMs},
   });
-}
-
-export function recordVibration(transition: Transition): Transition {
-  const {state} = transition;
-  return hasVibration(transition)
-    ? applyChanges(transition, {lastVibrationMs: state.conditions.nowMs})
-    : transition;
 }
 
 export function awaitAlignment(transition: Transition): Transition {

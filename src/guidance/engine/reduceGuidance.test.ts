@@ -10,6 +10,7 @@ import {
 
 import {
   EAST,
+  type Leg,
   NORTH,
   WEST,
   createCrosswalk,
@@ -32,6 +33,11 @@ const PLAN = createTestPlan([
   [WEST, 6, {pathKind: 'approach'}],
 ]);
 
+const DETOUR_LEGS: Leg[] = [
+  [NORTH, 25],
+  [EAST, 60, createCrosswalk()],
+];
+
 /** One fix can pass through two of the specification's transitions: offRoute to active to arrived. */
 const LEGAL_TRANSITIONS: Record<RouteState, RouteState[]> = {
   planned: ['active', 'ended'],
@@ -42,14 +48,14 @@ const LEGAL_TRANSITIONS: Record<RouteState, RouteState[]> = {
   ended: [],
 };
 
-function weigh<Value>(weight: number, ...values: Value[]) {
+function createWeightedChoice<Value>(weight: number, ...values: Value[]) {
   return {weight, arbitrary: fc.constantFrom(...values)};
 }
 
 const inputArbitrary = fc.record({
   type: fc.oneof(
-    weigh(120, 'fix'),
-    weigh(
+    createWeightedChoice(120, 'fix'),
+    createWeightedChoice(
       30,
       'tick',
       'repeat',
@@ -61,14 +67,23 @@ const inputArbitrary = fc.record({
       'reroute_succeeded',
       'reroute_failed',
     ),
-    weigh(4, 'pause'),
-    weigh(1, 'end'),
+    createWeightedChoice(4, 'pause'),
+    createWeightedChoice(1, 'end'),
   ) as fc.Arbitrary<GuidanceAction['type']>,
-  elapsedMs: fc.oneof(weigh(8, 1000), weigh(1, 0, 11_000)),
+  elapsedMs: fc.oneof(
+    createWeightedChoice(8, 1000),
+    createWeightedChoice(1, 0, 11_000),
+  ),
   advanceM: fc.integer({min: -3, max: 7}),
   /** `null` keeps the previous error, so that deviations last for several fixes. */
-  errorM: fc.oneof(weigh(8, null), weigh(1, 0, 0, 12, 45)),
-  accuracyM: fc.oneof(weigh(12, 5), weigh(1, 28, 2800, Infinity)),
+  errorM: fc.oneof(
+    createWeightedChoice(8, null),
+    createWeightedChoice(1, 0, 0, 12, 45),
+  ),
+  accuracyM: fc.oneof(
+    createWeightedChoice(12, 5),
+    createWeightedChoice(1, 28, 2800, Infinity),
+  ),
   speedMps: fc.constantFrom(1.2, 1.2, 0, null),
   headingDeg: fc.option(fc.integer({min: 0, max: 359})),
   isForeground: fc.boolean(),
@@ -118,13 +133,9 @@ const walkArbitrary = fc
           timestampMs: conditions.nowMs,
         },
         requestId: state.rerouteRequestId,
-        route: createTestRoute(
-          [
-            [NORTH, 25],
-            [EAST, 60, createCrosswalk()],
-          ],
-          position,
-        ),
+        route:
+          input.type === 'reroute_succeeded' &&
+          createTestRoute(DETOUR_LEGS, position),
         code: 'offline',
       } as GuidanceEvent;
       const previous = state;
@@ -211,6 +222,13 @@ test('nothing is requested, vibrated or directed while the location is uncertain
       /request_route|vibrate|hazard|turn|progress|arrival|^route$/.test(type),
     ),
   ).toEqual([]);
+});
+
+test('no event starts two vibrations, because the second would replace the first', () => {
+  const counts = OUTCOMES.map(
+    ({effects}) => effects.filter(({type}) => type === 'vibrate').length,
+  );
+  expect(new Set(counts)).toEqual(new Set([0, 1]));
 });
 
 test('no deadline is left in the past, so the timer cannot spin', () => {

@@ -33,7 +33,6 @@ import {detectDeviation} from './offRoute';
 import {
   awaitAlignment,
   confirmAlignment,
-  recordVibration,
   reportHeadingLoss,
   trackHeadingRecovery,
 } from './orientation';
@@ -44,6 +43,7 @@ import {
   requestReroute,
 } from './reroute';
 import {callTurn} from './turns';
+import {selectVibration} from './vibration';
 
 /** Applied in this order after every event. Each rule acts only when something has become due. */
 const RULES: Rule[] = [
@@ -62,9 +62,9 @@ const RULES: Rule[] = [
   announceBriefing,
   announceProgress,
   reportHeadingLoss,
-  recordVibration,
   awaitAlignment,
   confirmAlignment,
+  selectVibration,
 ];
 
 /** The guidance state machine. Pure: time arrives in `event.conditions`. */

@@ -16,8 +16,8 @@ import {hasWalkedToward} from './walkedTrack';
 
 /** From the alert to the request, and from a failure to the retry. */
 export const REROUTE_DELAY_MS = 10_000;
-/** Recorded GPS error stays correlated for about 45 s. */
-const DRIFT_ALLOWANCE_MS = 60_000;
+/** Kept short, because the allowance also delays the alert of a departure that the course does not show. */
+const DRIFT_ALLOWANCE_MS = 30_000;
 /** The widest roads in the service areas are about 50 m across. A larger deviation is not only a wrong side. */
 const MAX_SIDE_ERROR_M = 60;
 
@@ -109,12 +109,14 @@ function isAwaited(state: GuidanceState, requestId: number): boolean {
 
 /** The deviation was GPS drift. Keeping the route keeps its called hazards, and the allowance prevents a second alert. */
 function keepRoute(transition: Transition): Transition {
-  const {routeDistanceM, conditions} = transition.state;
+  const {routeDistanceM, conditions, dueBriefing} = transition.state;
   return applyChanges(
     transition,
     {
       routeState: 'active',
       reroute: null,
+      // The alert may have turned the walker around.
+      dueBriefing: dueBriefing ?? 'instruction',
       driftAllowance: {
         distanceM: Math.min(routeDistanceM, MAX_SIDE_ERROR_M),
         endMs: conditions.nowMs + DRIFT_ALLOWANCE_MS,
@@ -140,7 +142,12 @@ function getStart(state: GuidanceState, fix: Coordinates): Coordinates {
   return isWrongSide ? trustedPosition : {lat: fix.lat, lon: fix.lon};
 }
 
-function hasWalkedAway({route, offsetM, track, fix}: GuidanceState): boolean {
+export function hasWalkedAway({
+  route,
+  offsetM,
+  track,
+  fix,
+}: GuidanceState): boolean {
   const routePosition = getCoordinatesAt(route.line, offsetM);
   return (
     fix !== null && hasWalkedToward(track, getBearingDeg(routePosition, fix))

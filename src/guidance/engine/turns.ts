@@ -7,9 +7,10 @@ import {
   applyChanges,
   createSpeech,
   createVibration,
-  isVibrating,
 } from './Transition';
 import {getCurrentCrosswalk} from './curb';
+import {getRouteHour} from './hours';
+import {isVibrating} from './vibration';
 
 /** People turn as soon as they hear it, so an earlier "turn now" sends them into the road. */
 export const CORNER_RADIUS_M = 3;
@@ -125,12 +126,19 @@ export function callTurn(transition: Transition): Transition {
   if (isVibrating(transition)) {
     return transition;
   }
-  return applyChanges(
+  const called = applyChanges(
     transition,
     {calledTurnIndex: step.index},
     createSpeech({type: 'turn', step}),
-    createVibration(
-      step.maneuver.endsWith('left') ? 'turn_left' : 'turn_right',
-    ),
   );
+  // Like the words, the pattern would make a walker who has already turned turn twice.
+  return isTurnAhead(step, getRouteHour(state, step.offsetM))
+    ? applyChanges(
+        called,
+        {},
+        createVibration(
+          step.maneuver.endsWith('left') ? 'turn_left' : 'turn_right',
+        ),
+      )
+    : called;
 }

@@ -1,8 +1,8 @@
 import {
   type Coordinates,
-  getAngleDifferenceDeg,
   getBearingDeg,
   getDistanceM,
+  toRadians,
 } from '@gilnoon/domain';
 
 /** Wide enough that a walker who retraces the track is recognized despite GPS error. */
@@ -12,11 +12,12 @@ const MAX_POINT_COUNT = 30;
 const MAX_GAP_M = 15;
 /** A point this near the route counts as on it. */
 const ON_ROUTE_M = 10;
-const MIN_DEPARTURE_POINT_COUNT = 2;
-const MAX_COURSE_DEVIATION_DEG = 45;
+/** Less than the smallest off-route threshold, and more than the sum of the noise in the course. */
+const MIN_DEPARTURE_M = 10;
 
 export interface TrackPoint extends Coordinates {
   routeDistanceM: number;
+  isWalking: boolean;
   /** The direction of walking; `null` if the walker stood or it is unknown. */
   courseDeg: number | null;
 }
@@ -61,18 +62,32 @@ export function findWayBack(
   return {bearingDeg: getBearingDeg(position, path[1]), distanceM};
 }
 
-/** True if the walker left the route on foot toward `bearingDeg`. In GPS drift the course does not follow the position. */
+/** True if the walker left the route on foot toward `bearingDeg`, at any angle. In GPS drift the course does not follow the position. */
 export function hasWalkedToward(
   track: TrackPoint[],
   bearingDeg: number,
 ): boolean {
-  const points = getDeparture(track).filter(
-    ({courseDeg}) =>
-      courseDeg !== null &&
-      Math.abs(getAngleDifferenceDeg(courseDeg, bearingDeg)) <=
-        MAX_COURSE_DEVIATION_DEG,
-  );
-  return points.length >= MIN_DEPARTURE_POINT_COUNT;
+  const departure = getDeparture(track);
+  const walkedM = departure
+    .slice(1)
+    .reduce(
+      (sumM, point, index) =>
+        sumM + getWalkedDistanceM(departure[index], point, bearingDeg),
+      0,
+    );
+  return walkedM >= MIN_DEPARTURE_M;
+}
+
+/** Returns the component toward `bearingDeg` of the walk between two points. Without a course, the positions are trusted. */
+function getWalkedDistanceM(
+  from: TrackPoint,
+  to: TrackPoint,
+  bearingDeg: number,
+): number {
+  const courseDeg = to.courseDeg ?? getBearingDeg(from, to);
+  return to.isWalking
+    ? getDistanceM(from, to) * Math.cos(toRadians(courseDeg - bearingDeg))
+    : 0;
 }
 
 /** Returns the end of `track`, from its last closest approach to the route. */

@@ -76,6 +76,10 @@ function isCurrent(state: GuidanceState, message: GuidanceMessage): boolean {
       {type: 'reroute_failed'},
       () => routeState === 'offRoute',
     )
+    .with(
+      {type: 'way_back'},
+      () => instruction.kind === 'off_route' || instruction.kind === 'rejoin',
+    )
     .with({type: 'destination_direction'}, () => isTracking(state))
     .with({type: 'road'}, () => isOnPath(state) && isAwayFromCurb)
     .with({type: 'location_uncertain'}, () => state.isLocationUncertain)
@@ -131,6 +135,7 @@ function getText(
         ? composeProgress(i18n, state)
         : composeInstruction(i18n, state),
     )
+    .with({type: 'way_back'}, () => composeInstruction(i18n, state))
     .with({type: 'wrong_way'}, () =>
       joinSentences(
         i18n.t('speech:walk.wrongWay'),

@@ -2,6 +2,7 @@ import type {i18n as I18n} from 'i18next';
 
 import type {GuidanceState} from '@/guidance/engine/GuidanceState';
 import {getDestinationPointer} from '@/guidance/engine/destination';
+import {endsBesideRoadway} from '@/guidance/route/endsBesideRoadway';
 import {describeIndoorLocation} from '@/places/describePlace';
 
 import {appendParticle} from '../korean';
@@ -36,7 +37,7 @@ export function composeDestinationDirection(
   i18n: I18n,
   state: GuidanceState,
 ): string {
-  const {entrance, place} = state.plan;
+  const {entrance, place, route} = state.plan;
   const {hour, side, distanceM} = getDestinationPointer(state);
   const name = entrance?.label ?? place.name;
   const values = {
@@ -45,6 +46,9 @@ export function composeDestinationDirection(
     side,
     distance: formatSpokenDistance(i18n, distanceM),
   };
+  if (endsBesideRoadway(route)) {
+    return i18n.t('speech:destination.inRoadway', values);
+  }
   if (distanceM < MIN_DIRECTION_DISTANCE_M) {
     return i18n.t('speech:destination.here', values);
   }

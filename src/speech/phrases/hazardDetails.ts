@@ -2,7 +2,12 @@ import type {i18n as I18n} from 'i18next';
 
 import type {GuidanceState} from '@/guidance/engine/GuidanceState';
 import {CORNER_RADIUS_M} from '@/guidance/engine/turns';
-import {getHazardEndM, getNextTarget} from '@/guidance/route/guidedRoute';
+import {
+  getHazardEndM,
+  getNextTarget,
+  isCrossing,
+} from '@/guidance/route/guidedRoute';
+import {getManeuverSide} from '@/guidance/route/relativeSide';
 import type {Crossing, Stairs, Step} from '@gilnoon/domain';
 
 import {formatSpokenDistance} from '../spokenUnits';
@@ -45,6 +50,52 @@ function composeHandrail(i18n: I18n, {hasHandrail}: Stairs): string | null {
   return hasHandrail === null
     ? null
     : i18n.t(`speech:detail.${hasHandrail ? 'handrail' : 'noHandrail'}`);
+}
+
+/** Tells how a hazard lies to the path that leads to it. A walker who takes an angled crosswalk straight on ends in the roadway. */
+export function composeOrientation(i18n: I18n, step: Step): string | null {
+  const side = getManeuverSide(step.maneuver);
+  if (side !== 'ahead') {
+    return i18n.t('speech:detail.side', {side});
+  }
+  const bend = getBend(step);
+  return bend !== null && isCrossing(step)
+    ? i18n.t('speech:detail.angled', {bend: i18n.t(`speech:bend.${bend}`)})
+    : null;
+}
+
+/** Turn messages are held from a crosswalk's 10 m call, so that call places each turn before the curb. */
+export function composeHeldTurns(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): string {
+  const {route, offsetM, calledTurnIndex, calledHazards} = state;
+  if (step.hazard !== 'crosswalk' || calledHazards[step.index]?.markM !== 10) {
+    return '';
+  }
+  const turns = route.turns.filter(
+    turn =>
+      turn.index > calledTurnIndex &&
+      turn.index < step.index &&
+      turn.offsetM > offsetM,
+  );
+  return joinSentences(
+    ...turns.map(turn => {
+      const bend = getBend(turn);
+      const distanceM = turn.offsetM - offsetM;
+      return (
+        bend &&
+        i18n.t(
+          `speech:detail.${distanceM <= CORNER_RADIUS_M ? 'turnHere' : 'turnBefore'}`,
+          {
+            bend: i18n.t(`speech:bend.${bend}`),
+            distance: formatSpokenDistance(i18n, distanceM),
+          },
+        )
+      );
+    }),
+  );
 }
 
 /** The 10 m call gives the length and previews what follows, because the walker's ears stay free at the curb. */

@@ -12,7 +12,12 @@ import {
   formatSpokenHour,
   formatSpokenPointer,
 } from '../spokenUnits';
-import {composeExtent, composeProperties} from './hazardDetails';
+import {
+  composeExtent,
+  composeHeldTurns,
+  composeOrientation,
+  composeProperties,
+} from './hazardDetails';
 import {joinSentences} from './joinSentences';
 import {getBend, getHazardName} from './stepNames';
 
@@ -28,7 +33,7 @@ export function composeHazardCalls(
       .map(({step, markM, hasProperties, isBrief}) =>
         joinSentences(
           isBrief
-            ? composeBriefCall(i18n, state, step)
+            ? i18n.t('speech:hazard.brief', getCallValues(i18n, state, step))
             : composeHazardPosition(i18n, state, step),
           hasProperties && composeProperties(i18n, step),
           markM === 10 && composeExtent(i18n, state, step),
@@ -79,38 +84,30 @@ export function composeHazardPosition(
 ): string {
   const {hour, side, isReached} = getHazardInstruction(state, step);
   const distanceM = step.offsetM - state.leadingOffsetM;
-  const values = {
-    hazard: getHazardName(i18n, step),
-    distance: formatSpokenDistance(i18n, distanceM),
-    side,
-  };
+  const values = {...getCallValues(i18n, state, step), side};
   if (!isDirecting(state)) {
     return i18n.t('speech:hazard.onRoute', values);
   }
   if (isReached) {
-    return hour === null
-      ? i18n.t(
-          `speech:hazard.${side === 'ahead' ? 'here' : 'hereOnSide'}`,
-          values,
+    if (hour !== null) {
+      return i18n.t('speech:hazard.hereAtHour', {
+        ...values,
+        hour: formatSpokenHour(i18n, hour),
+      });
+    }
+    return side === 'ahead'
+      ? joinSentences(
+          i18n.t('speech:hazard.here', values),
+          composeOrientation(i18n, step),
         )
-      : i18n.t('speech:hazard.hereAtHour', {
-          ...values,
-          hour: formatSpokenHour(i18n, hour),
-        });
+      : i18n.t('speech:hazard.hereOnSide', values);
   }
   const earlierStep = getEarlierStep(state, step);
+  const isNear = state.calledHazards[step.index]?.markM === 10;
   if (earlierStep !== null) {
-    const bend = earlierStep.hazard === 'none' ? getBend(earlierStep) : null;
     return joinSentences(
-      bend === null
-        ? i18n.t('speech:hazard.afterHazard', values)
-        : i18n.t('speech:hazard.afterTurn', {
-            ...values,
-            bend: i18n.t(`speech:bend.${bend}`),
-          }),
-      side !== 'ahead' &&
-        state.calledHazards[step.index]?.markM === 10 &&
-        i18n.t('speech:detail.side', values),
+      composeLaterHazard(i18n, state, step, earlierStep),
+      isNear && composeOrientation(i18n, step),
     );
   }
   // A side is relative to the route, so it would mislead a walker who faces another way.
@@ -118,23 +115,57 @@ export function composeHazardPosition(
   if (side !== 'ahead' && isFacingAlong) {
     return i18n.t('speech:hazard.onSide', values);
   }
-  return hour === null
-    ? i18n.t('speech:hazard.ahead', values)
-    : i18n.t('speech:hazard.atHour', {
-        ...values,
-        pointer: formatSpokenPointer(i18n, {hour, distanceM}),
-      });
+  return joinSentences(
+    hour === null
+      ? i18n.t('speech:hazard.ahead', values)
+      : i18n.t('speech:hazard.atHour', {
+          ...values,
+          pointer: formatSpokenPointer(i18n, {hour, distanceM}),
+        }),
+    isNear && composeOrientation(i18n, step),
+  );
 }
 
-function composeBriefCall(
+/** Describes a hazard that gets no hour, because `earlierStep` lies before it. */
+function composeLaterHazard(
   i18n: I18n,
   state: GuidanceState,
   step: Step,
+  earlierStep: Step,
 ): string {
-  return i18n.t('speech:hazard.brief', {
+  const values = getCallValues(i18n, state, step);
+  const bend = earlierStep.hazard === 'none' ? getBend(earlierStep) : null;
+  const heldTurns = composeHeldTurns(i18n, state, step);
+  if (bend === null) {
+    return joinSentences(
+      i18n.t('speech:hazard.afterHazard', values),
+      heldTurns,
+    );
+  }
+  // Naming a turn that has just been called would sound like a second turn.
+  if (earlierStep.index <= state.calledTurnIndex) {
+    return joinSentences(
+      i18n.t('speech:hazard.afterThisTurn', values),
+      heldTurns,
+    );
+  }
+  return heldTurns === ''
+    ? i18n.t('speech:hazard.afterTurn', {
+        ...values,
+        bend: i18n.t(`speech:bend.${bend}`),
+      })
+    : joinSentences(i18n.t('speech:hazard.brief', values), heldTurns);
+}
+
+function getCallValues(
+  i18n: I18n,
+  state: GuidanceState,
+  step: Step,
+): {hazard: string; distance: string} {
+  return {
     hazard: getHazardName(i18n, step),
     distance: formatSpokenDistance(i18n, step.offsetM - state.leadingOffsetM),
-  });
+  };
 }
 
 /** Returns the hazard, or else the turn, that the walker reaches before `step`. */
