@@ -29,6 +29,17 @@ async function startOffRoute() {
   return walk;
 }
 
+/** Walks along the route while the fix drifts to 23 m beside it. */
+async function startSlowDrift() {
+  const walk = await startTestWalk(STRAIGHT);
+  for (let errorM = 1; errorM <= 23; errorM++) {
+    await walk.walkTo(errorM * 2, {
+      error: {bearingDeg: EAST, distanceM: errorM},
+    });
+  }
+  return walk;
+}
+
 describe('off-route detection', () => {
   test('needs two consecutive fixes beyond the threshold', async () => {
     const walk = await startTestWalk(STRAIGHT);
@@ -59,6 +70,21 @@ describe('off-route detection', () => {
   test('does not point across ground that was not walked', async () => {
     const walk = await startOffRoute();
     expect(walk.getSpeech()).toEqual(['Off route. Finding a new route.']);
+  });
+
+  test('slow GPS drift does not turn the walker around', async () => {
+    const walk = await startSlowDrift();
+    expect(walk.getSpeech(/^Off route/)).toEqual([
+      'Off route. Finding a new route.',
+    ]);
+  });
+
+  test('after slow drift, a failed reroute offers the walked track', async () => {
+    const walk = await startSlowDrift();
+    await walk.stand(10);
+    expect(walk.getSpeech().at(-1)).toMatch(
+      /^Route unavailable offline.* Go back the way you came/,
+    );
   });
 
   test('posts no notification in the foreground', async () => {

@@ -54,7 +54,7 @@ interface RouteProgress {
   offRouteFixCount: number;
   reroute: RerouteStatus | null;
   hasAnnouncedRerouteFailure: boolean;
-  /** The way back when it was last spoken. */
+  /** The way back when it was last spoken; `null` while none is offered. */
   announcedWayBack: WayBack | null;
   isRejoining: boolean;
   /** Extends the off-route threshold after a reroute has shown that the deviation is GPS drift. */

@@ -10,7 +10,7 @@ import {getDestinationPointer} from './destination';
 import {getUpcomingHazards, getUpcomingSideStreets} from './hazards';
 import {getHour, getRouteHour} from './hours';
 import {CORNER_RADIUS_M, getCurrentTurn} from './turns';
-import {findWayBack} from './walkedTrack';
+import {getWayBack} from './walkedTrack';
 
 export function updateInstruction(transition: Transition): Transition {
   return applyChanges(transition, {
@@ -108,7 +108,7 @@ export function getWalkInstruction(
 }
 
 function getWayBackPointer(state: GuidanceState): Pointer | null {
-  const wayBack = state.fix && findWayBack(state.track, state.fix);
+  const wayBack = state.announcedWayBack && getWayBack(state);
   return (
     wayBack && {
       hour: getHour(state, wayBack.bearingDeg),

@@ -8,7 +8,7 @@ import {
   createVibration,
 } from './Transition';
 import {REROUTE_DELAY_MS, hasWalkedAway} from './reroute';
-import {type WayBack, findWayBack} from './walkedTrack';
+import {getWayBack} from './walkedTrack';
 
 const MAX_ACCURACY_M = 25;
 const REQUIRED_FIX_COUNT = 2;
@@ -69,7 +69,8 @@ function alertOffRoute(transition: Transition): Transition {
       offRouteFixCount: 0,
       reroute: {phase: 'waiting', requestAtMs: nowMs + REROUTE_DELAY_MS},
       hasAnnouncedRerouteFailure: false,
-      announcedWayBack: getWayBack(state),
+      // In GPS drift the walker is still on the route, and must not be turned around.
+      announcedWayBack: hasWalkedAway(state) ? getWayBack(state) : null,
       isRejoining: false,
     },
     createSpeech({type: 'off_route'}),
@@ -154,8 +155,4 @@ function expireDriftAllowance(transition: Transition): Transition {
   return hasExpired
     ? applyChanges(transition, {driftAllowance: null})
     : transition;
-}
-
-function getWayBack({track, fix}: GuidanceState): WayBack | null {
-  return fix && findWayBack(track, fix);
 }

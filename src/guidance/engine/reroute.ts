@@ -12,7 +12,7 @@ import {getCoordinatesAt} from '../route/routeLine';
 import {type GuidanceState, createRouteProgress} from './GuidanceState';
 import {type Transition, applyChanges, createSpeech} from './Transition';
 import {locateOnRoute} from './location';
-import {hasWalkedToward} from './walkedTrack';
+import {getWayBack, hasWalkedToward} from './walkedTrack';
 
 /** From the alert to the request, and from a failure to the retry. */
 export const REROUTE_DELAY_MS = 10_000;
@@ -95,7 +95,7 @@ export function rejectReroute(
     ? failed
     : applyChanges(
         failed,
-        {hasAnnouncedRerouteFailure: true},
+        {hasAnnouncedRerouteFailure: true, announcedWayBack: getWayBack(state)},
         createSpeech({type: 'reroute_failed', code}),
       );
 }

@@ -45,12 +45,19 @@ export function extendTrack(
 }
 
 /** Returns the way along `track` to where it left the route, or `null` if it does not reach back that far. */
-export function findWayBack(
-  track: TrackPoint[],
-  position: Coordinates,
-): WayBack | null {
+export function getWayBack({
+  track,
+  fix: position,
+}: {
+  track: TrackPoint[];
+  fix: Coordinates | null;
+}): WayBack | null {
   const departure = getDeparture(track);
-  if (departure.length === 0 || departure[0].routeDistanceM > ON_ROUTE_M) {
+  if (
+    position === null ||
+    departure.length === 0 ||
+    departure[0].routeDistanceM > ON_ROUTE_M
+  ) {
     return null;
   }
   // The newest point is too near for a stable bearing.
