@@ -23,7 +23,7 @@ export function PlaceDirection({
 }: PlaceDirectionProps): ReactElement | null {
   const {t, i18n} = useTranslation('place');
   const {formatHour, formatDistance} = useFormatters();
-  const {isStacked} = useTextScale();
+  const {isLargeText} = useTextScale();
   const measurement = useMeasurement(place);
   if (!measurement) {
     return null;
@@ -35,27 +35,27 @@ export function PlaceDirection({
   const exitElement = exitLabel !== null && (
     <AppText color="textMuted">{t('toExit', {label: exitLabel})}</AppText>
   );
-  // From 200% text, only the distance fits beside the dial.
+  // With large text, only the distance fits beside the dial.
   return (
     <View
       accessible
       accessibilityLabel={describeSettledMeasurement(i18n, measurement)}>
-      {isStacked && hourElement}
+      {isLargeText && hourElement}
       <View
         className={mergeClasses(
           'flex-row items-center',
-          isStacked ? 'flex-wrap gap-x-3' : 'gap-5',
+          isLargeText ? 'flex-wrap gap-x-3' : 'gap-5',
         )}>
         <ClockDial hour={hour} size={DIAL_SIZE} />
         <View className="shrink">
-          {!isStacked && hourElement}
+          {!isLargeText && hourElement}
           <AppText variant="title" color="textMuted">
             {formatDistance(distanceM)}
           </AppText>
-          {!isStacked && exitElement}
+          {!isLargeText && exitElement}
         </View>
       </View>
-      {isStacked && exitElement}
+      {isLargeText && exitElement}
     </View>
   );
 }
