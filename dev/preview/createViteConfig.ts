@@ -2,7 +2,7 @@ import {transformAsync} from '@babel/core';
 import path from 'node:path';
 import type {InlineConfig, Plugin} from 'vite';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import {REPOSITORY_ROOT} from '../../scripts/repository';
 
 // Libraries select their browser implementation by the `.web` suffix. The app has no such file.
 const EXTENSIONS = [
@@ -18,21 +18,18 @@ const EXTENSIONS = [
 ];
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
-/** Reanimated's hooks take their dependencies from the worklets Babel plugin, as on the phone. */
+/** Reanimated's hooks take their dependencies from the worklets Babel plugin. Only the swipeable row uses such hooks. */
 function createWorkletsPlugin(): Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: {
-        id: [/ReanimatedSwipeable\.js/, `${ROOT_DIRECTORY}/src/**`],
-        code: /useAnimated|useDerivedValue/,
-      },
+      filter: {id: /ReanimatedSwipeable\.js/},
       async handler(code, id) {
         const result = await transformAsync(code, {
           filename: id,
           babelrc: false,
           configFile: false,
-          parserOpts: {plugins: ['jsx', 'typescript']},
+          parserOpts: {plugins: ['jsx']},
           plugins: ['react-native-worklets/plugin'],
         });
         return {code: result?.code ?? code, map: null};
@@ -62,11 +59,11 @@ export function createViteConfig({
     define: {...define, HAS_SERVER: String(serverUrl !== null)},
     plugins: [createWorkletsPlugin()],
     oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
-    css: {postcss: ROOT_DIRECTORY},
+    css: {postcss: REPOSITORY_ROOT},
     resolve: {
       alias: [
         {find: /^react-native$/, replacement: 'react-native-web'},
-        {find: /^@\//, replacement: `${ROOT_DIRECTORY}/src/`},
+        {find: /^@\//, replacement: `${REPOSITORY_ROOT}/src/`},
       ],
       extensions: EXTENSIONS,
     },

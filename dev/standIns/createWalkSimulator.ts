@@ -48,14 +48,14 @@ export function createWalkSimulator(
     return position;
   }
 
-  function stop(): void {
+  function stopWalk(): void {
     stopInterval?.();
     stopInterval = null;
     state.update({speedMps: 0, courseDeg: null});
   }
 
   /** Advances by `distanceM` and removes the waypoints that it passes. */
-  function advance(waypoints: Coordinates[], distanceM: number): void {
+  function advancePosition(waypoints: Coordinates[], distanceM: number): void {
     let position = getPosition();
     let remainingM = distanceM;
     while (
@@ -78,7 +78,7 @@ export function createWalkSimulator(
     });
   }
 
-  function walk(waypoints: Coordinates[], distanceM: number): void {
+  function startWalk(waypoints: Coordinates[], distanceM: number): void {
     stopInterval?.();
     let remainingM = distanceM;
     stopInterval = startInterval(clock, UPDATE_INTERVAL_MS, () => {
@@ -86,10 +86,10 @@ export function createWalkSimulator(
         remainingM,
         (WALKING_SPEED_MPS * UPDATE_INTERVAL_MS) / 1000,
       );
-      advance(waypoints, strideM);
+      advancePosition(waypoints, strideM);
       remainingM -= strideM;
       if (waypoints.length === 0 || remainingM <= 0) {
-        stop();
+        stopWalk();
       }
     });
   }
@@ -100,7 +100,7 @@ export function createWalkSimulator(
         getPosition(),
         listSegments(polyline),
       );
-      walk([point, ...polyline.slice(segment.endIndex)], distanceM);
+      startWalk([point, ...polyline.slice(segment.endIndex)], distanceM);
     },
     leavePolyline(polyline, distanceM = DEPARTURE_DISTANCE_M) {
       const position = getPosition();
@@ -116,9 +116,9 @@ export function createWalkSimulator(
       const isLeftFarther =
         findNearestPoint(left, segments).distanceM >
         findNearestPoint(right, segments).distanceM;
-      walk([isLeftFarther ? left : right], Infinity);
+      startWalk([isLeftFarther ? left : right], Infinity);
     },
-    stop,
+    stop: stopWalk,
     isWalking: () => stopInterval !== null,
   };
 }

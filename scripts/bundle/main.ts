@@ -51,6 +51,7 @@ function buildBundle(platform: string): Bundle {
   runProgram(
     require.resolve(
       `hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`,
+      {paths: [require.resolve('react-native')]},
     ),
     [
       '-w',

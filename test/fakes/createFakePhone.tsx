@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import type {BackendApi} from '@/api/BackendApi';
 import type {MapRenderer} from '@/map/MapRenderer';
 import type {KeyValueStore, SqlDatabase} from '@/services/persistence';
-import type {Clock} from '@/services/platform';
 import type {Language} from '@gilnoon/domain';
 
 import {createSampleBackend} from '../../dev/standIns/backend/createSampleBackend';
@@ -14,6 +13,7 @@ import {
 import type {PhoneConditions} from '../../dev/standIns/phoneState';
 import {createMemoryKeyValueStore} from '../../dev/standIns/simulatedStorage';
 import {createFakeDatabase} from './createFakeDatabase';
+import {globalClock} from './globalClock';
 
 export interface FakePhoneOptions extends Partial<PhoneConditions> {
   language?: Language;
@@ -23,15 +23,6 @@ export interface FakePhoneOptions extends Partial<PhoneConditions> {
   database?: SqlDatabase;
   keyValueStore?: KeyValueStore;
 }
-
-/** Uses the global timers, so Jest's fake timers control it. */
-const globalClock: Clock = {
-  now: () => Date.now(),
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
 
 const fakeMapRenderer: MapRenderer = {
   tileUrlTemplate: 'test://{z}/{x}/{y}',

@@ -1,18 +1,10 @@
 import {createSampleBackend} from '../../dev/standIns/backend/createSampleBackend';
 import {createWalkSimulator} from '../../dev/standIns/createWalkSimulator';
 import {createPhoneState} from '../../dev/standIns/phoneState';
+import {FIX_INTERVAL_MS} from '../../dev/standIns/simulatedSensors';
 import {interceptRequests, respondWithJson} from '../fakes/fakeNetwork';
+import {globalClock} from '../fakes/globalClock';
 import {installPhone} from './installPhone';
-
-const FIX_INTERVAL_MS = 1000;
-
-const jestClock = {
-  now: () => Date.now(),
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
 
 /** Answers the app's HTTP requests from the sample map. */
 function serveSampleMap() {
@@ -41,7 +33,7 @@ export async function launchApp(os, entryPath) {
   const phone = await installPhone(os);
   const server = serveSampleMap();
   const walkerState = createPhoneState({});
-  const walker = createWalkSimulator(walkerState, jestClock);
+  const walker = createWalkSimulator(walkerState, globalClock);
 
   const {AppRegistry} = require('react-native');
   const {createElement} = require('react');

@@ -29,7 +29,7 @@ export function simulateConnection(
   clock: Clock,
   onRoute: (route: Route) => void,
 ): BackendApi {
-  async function connect(
+  async function applyBackendMode(
     timeoutMs: number,
     refusalCode: ApiErrorCode,
     signal?: AbortSignal,
@@ -52,19 +52,19 @@ export function simulateConnection(
 
   return {
     async fetchNearbyPlaces(query, signal) {
-      await connect(PLACES_TIMEOUT_MS, 'unavailable', signal);
+      await applyBackendMode(PLACES_TIMEOUT_MS, 'unavailable', signal);
       return backend.fetchNearbyPlaces(query, signal);
     },
     async searchPlaces(query, signal) {
-      await connect(PLACES_TIMEOUT_MS, 'unavailable', signal);
+      await applyBackendMode(PLACES_TIMEOUT_MS, 'unavailable', signal);
       return backend.searchPlaces(query, signal);
     },
     async reverseGeocode(position, signal) {
-      await connect(PLACES_TIMEOUT_MS, 'unavailable', signal);
+      await applyBackendMode(PLACES_TIMEOUT_MS, 'unavailable', signal);
       return backend.reverseGeocode(position, signal);
     },
     async fetchRoute(request, signal) {
-      await connect(ROUTE_TIMEOUT_MS, 'outside_service_area', signal);
+      await applyBackendMode(ROUTE_TIMEOUT_MS, 'outside_service_area', signal);
       const route = await backend.fetchRoute(request, signal);
       onRoute(route);
       return route;

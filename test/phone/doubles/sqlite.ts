@@ -2,7 +2,7 @@
 export function createSqliteDouble({os, database}) {
   const sqlite = {failsToOpen: false, openOptions: null};
 
-  function execute({sql, params}) {
+  function executeStatement({sql, params}) {
     const bindsStrings = os === 'android' && /^\s*SELECT/i.test(sql);
     try {
       const [{columns, values} = {values: []}] = database.exec(
@@ -27,7 +27,7 @@ export function createSqliteDouble({os, database}) {
     },
     // A failed statement does not stop the rest of its batch.
     backgroundExecuteSqlBatch({executes}, onSuccess) {
-      setTimeout(() => onSuccess(executes.map(execute)), 0);
+      setTimeout(() => onSuccess(executes.map(executeStatement)), 0);
     },
   };
 
