@@ -65,6 +65,17 @@ describe('minor streets', () => {
     expect(map.getCrossings('1', '2')).toMatchObject([{roadName: null}]);
   });
 
+  test('a step along such an alley does not name the major road', async () => {
+    const map = await importMap({
+      grid,
+      ways: {...ways, CNM: {...STREET, name: ROAD.name}},
+    });
+
+    expect(map.getRoute('1', 'C').steps).toContainEqual(
+      expect.objectContaining({pathKind: 'shared_street', streetName: null}),
+    );
+  });
+
   test('turning into the street is not a crossing', async () => {
     const map = await importMap({grid, ways});
 
@@ -84,6 +95,33 @@ describe('minor streets', () => {
     });
 
     expect(getHazards(map.getRoute('1', '2'))).toEqual(['crosswalk']);
+  });
+
+  test('a sidewalk with only a layer tag crosses the side street', async () => {
+    const map = await importMap({
+      grid,
+      ways: {CM: STREET, '12': {...SIDEWALK, layer: '1'}},
+    });
+
+    expect(map.getCrossings('1', '2')).toMatchObject([{kind: 'side_street'}]);
+  });
+
+  test('a footway on another layer crosses a street with which it shares a node', async () => {
+    const map = await importMap({
+      grid,
+      ways: {CNM: STREET, '1N2': {...FOOTWAY, layer: '-1'}},
+    });
+
+    expect(map.getCrossings('1', '2')).toMatchObject([{kind: 'side_street'}]);
+  });
+
+  test('a footbridge over a street is no crossing', async () => {
+    const map = await importMap({
+      grid,
+      ways: {CM: STREET, '12': {...FOOTWAY, bridge: 'yes', layer: '1'}},
+    });
+
+    expect(map.getCrossings('1', '2')).toEqual([]);
   });
 
   test('the mouth of a private street is still announced', async () => {

@@ -90,7 +90,9 @@ function getLevel(tags: OsmTags): Level {
   ) {
     return 'underground';
   }
-  const isOffGround = [...floors, ...layers].some(value => value !== 0);
+  // A sidewalk with only a `layer` tag is still at street level, where it meets the side streets.
+  const heights = tags.footway === 'sidewalk' ? floors : [...floors, ...layers];
+  const isOffGround = heights.some(value => value !== 0);
   return isOffGround || hasTag(tags, 'bridge') || isIndoor(tags)
     ? 'separated'
     : 'ground';

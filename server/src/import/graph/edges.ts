@@ -99,9 +99,14 @@ const PRUNE_STREETS = `
         SELECT FROM walk_road_segment AS road
         WHERE structure = 'bridge' AND ST_DWithin(road.geom, edge.geom, 1))));`;
 
+/**
+ * OSM often gives an alley the name of the boulevard (로, 대로) that it opens onto. A step with that name
+ * would tell the walker to share the boulevard with its vehicles, so the alley stays unnamed.
+ */
 const NAME_EDGES = `
   UPDATE walk_edge AS edge SET name = way.name, name_en = way.name_en
-  FROM walk_path_way AS way WHERE way.id = edge.way_id AND way.name IS NOT NULL;
+  FROM walk_path_way AS way WHERE way.id = edge.way_id AND way.name IS NOT NULL
+    AND NOT (way.is_street AND way.name IN (SELECT name FROM walk_road WHERE name LIKE '%로'));
 
   UPDATE walk_edge SET
     kind = CASE WHEN kind NOT IN ('sidewalk', 'footway') THEN kind WHEN is_in_lanes THEN 'doubtful_sidewalk' ELSE 'sidewalk' END,

@@ -14,7 +14,7 @@ const MOUTH_RADIUS_M = 10;
 const CREATE_NODES = `
   CREATE TEMP TABLE walk_node AS
   SELECT node_id AS id, (array_agg(edge_end.geom))[1] AS geom,
-    bool_or(NOT is_street AND level = 'ground' AND crossing_id IS NULL) AS has_pedestrian_edge,
+    bool_or(NOT is_street AND level <> 'underground' AND crossing_id IS NULL) AS has_pedestrian_edge,
     bool_or(crossing_id IS NOT NULL) AS is_crossing_end,
     bool_or(level = 'underground') AND bool_or(level = 'ground')
       AND bool_and(kind IN ('sidewalk', 'footway', 'indoor')) AS has_unexplained_level_change

@@ -125,7 +125,7 @@ function findEdgeFeatures(legs: Leg[]): Feature[] {
 /** Returns the crossing of a minor street that begins at the end of `legs[index]`, unless the route turns into that street. */
 function getStreetCrossing(legs: Leg[], index: number): Feature | null {
   const {edge, endM, endNode} = legs[index];
-  if (!endNode?.crossing || isStreet(edge) || edge.level !== 'ground') {
+  if (!endNode?.crossing || isStreet(edge) || edge.level === 'underground') {
     return null;
   }
   const farLeg = legs.slice(index + 1).find(leg => !isStreet(leg.edge));
