@@ -138,6 +138,13 @@ describe('at the curb', () => {
     expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
   });
 
+  test('no second hour follows the far side turn while the walker is turning', async () => {
+    const walk = await startTestWalk(CROSSWALK_THEN_TURN);
+    await walk.walkToward(NORTH, 80);
+    await walk.hold({position: getPosition(4, 80), headingDeg: 30}, 3);
+    expect(walk.getSpeech().at(-1)).toBe("Turn right, 3 o'clock.");
+  });
+
   test('a walker who stops on the far curb is told to turn', async () => {
     const walk = await startTestWalk(CROSSWALK_THEN_TURN);
     await walk.walkToward(NORTH, 79);

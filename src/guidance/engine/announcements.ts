@@ -150,7 +150,10 @@ function getDueMessage(state: GuidanceState): GuidanceMessage | null {
     instruction.kind === 'walk' &&
     instruction.nextStep.index > state.announcedTargetIndex
   ) {
-    return {type: 'next_instruction'};
+    // Just after a turn call the walker is still turning, and a second hour would make them turn twice.
+    return Math.abs(offsetM - announcedOffsetM) >= MESSAGE_LENGTH_M
+      ? {type: 'next_instruction'}
+      : null;
   }
   return offsetM - announcedOffsetM >=
     conditions.settings.announceEveryM - MARK_TOLERANCE_M
