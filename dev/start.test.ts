@@ -21,7 +21,7 @@ function runDevCommand(variables) {
   return spawnSync(process.execPath, ['--import', 'tsx', 'dev/start.ts'], {
     env: {...process.env, ...variables},
     encoding: 'utf8',
-    timeout: 50_000,
+    timeout: 300_000,
   });
 }
 

@@ -101,12 +101,12 @@ export class PhoneDriver {
 
   /** Walks along the latest route for `distanceM`, or to its end. */
   async walkRoute(distanceM?: number): Promise<void> {
-    await this.walk('followPolyline', distanceM);
+    await this.runWalk('followPolyline', distanceM);
   }
 
   /** Walks `distanceM` away from the latest route. */
   async leaveRoute(distanceM?: number): Promise<void> {
-    await this.walk('leavePolyline', distanceM);
+    await this.runWalk('leavePolyline', distanceM);
   }
 
   /** Launches the app again with the same storage and conditions. */
@@ -120,7 +120,7 @@ export class PhoneDriver {
     await this.advanceTime(FIX_INTERVAL_MS);
   }
 
-  private async walk(
+  private async runWalk(
     method: 'followPolyline' | 'leavePolyline',
     distanceM: number | undefined,
   ): Promise<void> {

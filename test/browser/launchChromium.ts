@@ -5,8 +5,8 @@ import {UserError} from '../../server/src/UserError';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Launches the executable at CHROMIUM_PATH, else the one on PATH. */
-export async function launchChromium(): Promise<Browser> {
+/** Returns the executable at CHROMIUM_PATH, else the one on PATH. */
+export function requireChromiumPath(): string {
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : EXECUTABLE_NAMES;
@@ -18,9 +18,13 @@ export async function launchChromium(): Promise<Browser> {
       `Chromium was not found (tried ${candidates.join(', ')}). Install it, or set CHROMIUM_PATH to its executable.`,
     );
   }
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
   // The map needs WebGL, which a machine without a GPU gets only from the software renderer.
   return chromium.launch({
-    executablePath,
+    executablePath: requireChromiumPath(),
     args: ['--enable-unsafe-swiftshader'],
   });
 }

@@ -13,7 +13,7 @@ let preview;
 const idlePages = [];
 
 beforeAll(async () => {
-  preview = await openPreview();
+  preview = await openPreview(process.env.STAND_IN_PREVIEW_URL);
 });
 
 afterAll(() => preview?.close());

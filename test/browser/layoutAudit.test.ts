@@ -5,7 +5,7 @@ let preview;
 let page;
 
 beforeAll(async () => {
-  preview = await openPreview();
+  preview = await openPreview(process.env.STAND_IN_PREVIEW_URL);
   page = await preview.openPhonePage();
   await page.setViewportSize(PHONE_SIZES['390x844']);
 });

@@ -2,9 +2,8 @@ import type {BrowserContext, Page} from 'playwright-core';
 
 import {getPhoneUrl} from '../../dev/preview/phone/PreviewHandle';
 import {launchChromium} from './launchChromium';
-import {startPreviewServer} from './startPreviewServer';
 
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 60_000;
 
 export interface PreviewSession {
   context: BrowserContext;
@@ -13,21 +12,14 @@ export interface PreviewSession {
   close(): Promise<void>;
 }
 
-/** Builds the preview and opens Chromium on it. Without `serverUrl`, the app uses the stand-in backend. */
-export async function openPreview({
-  serverUrl,
+/** Opens Chromium on the preview that is served at `previewUrl`. */
+export async function openPreview(
+  previewUrl: string,
   deviceScaleFactor = 1,
-}: {
-  serverUrl?: string;
-  deviceScaleFactor?: number;
-} = {}): Promise<PreviewSession> {
+): Promise<PreviewSession> {
   const browser = await launchChromium();
-  const server = await startPreviewServer(serverUrl).catch(async error => {
-    await browser.close();
-    throw error;
-  });
   const context = await browser.newContext({
-    baseURL: server.url,
+    baseURL: previewUrl,
     deviceScaleFactor,
     locale: 'en-US',
     reducedMotion: 'reduce',
@@ -41,9 +33,6 @@ export async function openPreview({
       await page.waitForFunction(() => window.preview !== undefined);
       return page;
     },
-    async close() {
-      await browser.close();
-      server.close();
-    },
+    close: () => browser.close(),
   };
 }

@@ -9,6 +9,7 @@ import {runCommand} from '../../server/src/runCommand';
 import {listScreenStates} from './ScreenState';
 import {auditState} from './auditState';
 import {openPreview} from './openPreview';
+import {startPreviewServer} from './startPreviewServer';
 import {
   FULL_MATRIX,
   type Variant,
@@ -103,9 +104,8 @@ runCommand(async () => {
     scalePercent: options.scale ?? defaults.scalePercent,
   });
 
-  const preview = await openPreview({
-    deviceScaleFactor: Number(options.pixelRatio),
-  });
+  const server = await startPreviewServer();
+  const preview = await openPreview(server.url, Number(options.pixelRatio));
   const page = await preview.openPhonePage();
   let shownCount = 0;
   let faultCount = 0;
@@ -126,6 +126,7 @@ runCommand(async () => {
     faultCount += faults.length;
   }
   await preview.close();
+  server.close();
 
   const destination = options.auditOnly
     ? ''

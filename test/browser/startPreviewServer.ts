@@ -6,7 +6,10 @@ export interface PreviewServer {
   close(): void;
 }
 
-/** Builds the preview with the sample tiles into a temporary directory, and serves it on a free port. */
+/**
+ * Builds the preview with the sample tiles into a temporary directory, and serves it
+ * on a free port. Without `serverUrl`, the app uses the stand-in backend.
+ */
 export function startPreviewServer(serverUrl?: string): Promise<PreviewServer> {
   const child = fork(
     path.join(__dirname, 'servePreview.ts'),

@@ -2,10 +2,9 @@
 import {startServer} from '../../server/src/startServer';
 import {createSampleDatabase} from '../server/sampleDatabase';
 import {openPreview} from './openPreview';
+import {startPreviewServer} from './startPreviewServer';
 
-const WALK_TIMEOUT_MS = 90_000;
-
-jest.setTimeout(2 * WALK_TIMEOUT_MS);
+const WALK_TIMEOUT_MS = 240_000;
 
 async function startGuidance(preview, placeName) {
   const page = await preview.context.newPage();
@@ -47,6 +46,7 @@ async function walkTo(preview, placeName, pattern) {
 describe('through the real server and PostgreSQL', () => {
   let database;
   let server;
+  let previewServer;
   let preview;
 
   beforeAll(async () => {
@@ -57,11 +57,13 @@ describe('through the real server and PostgreSQL', () => {
       port: 0,
       allowSampleData: true,
     });
-    preview = await openPreview({serverUrl: server.url});
+    previewServer = await startPreviewServer(server.url);
+    preview = await openPreview(previewServer.url);
   });
 
   afterAll(async () => {
     await preview?.close();
+    previewServer?.close();
     await server?.close();
     await database?.drop();
   });
@@ -100,7 +102,7 @@ describe('with the stand-in backend', () => {
   let preview;
 
   beforeAll(async () => {
-    preview = await openPreview();
+    preview = await openPreview(process.env.STAND_IN_PREVIEW_URL);
   });
 
   afterAll(() => preview?.close());

@@ -32,7 +32,7 @@ describe.each(PLATFORMS)('index.js on %s, with the screen locked', os => {
 
     await followRoute();
     await app.advanceSeconds(15);
-  }, 300_000);
+  });
 
   afterAll(() => app?.unmount());
 

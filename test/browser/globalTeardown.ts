@@ -1,0 +1,3 @@
+export default function tearDownBrowserTests() {
+  globalThis.standInPreviewServer.close();
+}
