@@ -7,6 +7,7 @@ import {offsetCoordinates} from '@gilnoon/domain';
 
 import {SAMPLE_POSITIONS} from '../../dev/sampleMap';
 import {getSamplePlace} from '../../dev/standIns/backend/samplePlaces';
+import {createTestRoute} from '../guidance/createTestPlan';
 import {advanceTime, pressControl, renderApp} from '../renderApp';
 
 const START = SAMPLE_POSITIONS.gangnam;
@@ -272,8 +273,9 @@ test('a repeated arrival gives the clock hour from the current heading', async (
     label: 'Main entrance',
     stepFree: false,
   };
+  const route = createTestRoute([[90, 10]]);
   const app = await renderAround();
-  act(() => app.runtime.store.set(arrivedPlanAtom, {place, entrance}));
+  act(() => app.runtime.store.set(arrivedPlanAtom, {route, place, entrance}));
   await app.setConditions({headingDeg: 180});
 
   await pressControl('Repeat the arrival message');
