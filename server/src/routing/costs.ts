@@ -1,7 +1,12 @@
 import {getAngleDifferenceDeg} from '@gilnoon/domain';
 
 import type {EdgeKind, GraphCrossing, GraphEdge} from './Graph';
-import {type Point, getPlanarBearingDeg} from './plane';
+import {
+  type Point,
+  getPlanarBearingDeg,
+  getPlanarDistanceM,
+  projectOntoSegment,
+} from './plane';
 
 /** Every routing cost. The unit is one meter of mapped sidewalk. */
 export const COSTS = {
@@ -56,6 +61,8 @@ export const COSTS = {
     /** No protection: a last resort, and only on two lanes or fewer. */
     unmarked: 400,
   },
+  /** Added to a crossing that bends: no step describes a turn between its curbs. */
+  bentCrossing: 400,
   /** The mouth of a minor street costs this share of a road crossing, since its traffic is slow. */
   streetCrossingShare: 0.1,
   /** An unmarked mouth, before that share. */
@@ -66,6 +73,8 @@ export const COSTS = {
 
 /** A smaller change of direction costs nothing. */
 const MIN_TURN_DEG = 30;
+/** A walker who heads straight for the far curb stays on a crosswalk that strays less than this. */
+const MAX_CROSSING_DEVIATION_M = 5;
 
 export const WALKING_SPEED_MPS = 1;
 /** Half of the red phase of a typical 120 s cycle with 30 s of green. */
@@ -109,6 +118,15 @@ function getBendCost(points: Point[]): number {
     );
 }
 
+function isBent(points: Point[]): boolean {
+  const [from, to] = [points[0], points[points.length - 1]];
+  return points.some(
+    point =>
+      getPlanarDistanceM(point, projectOntoSegment(point, from, to)) >
+      MAX_CROSSING_DEVIATION_M,
+  );
+}
+
 export function getEdgeCost({
   kind,
   level,
@@ -125,7 +143,8 @@ export function getEdgeCost({
     lengthM * costPerMeter +
     getBendCost(points) +
     (isLevelChange ? COSTS[kind] : 0) +
-    (crossing ? getCrossingCost(crossing) : 0)
+    (crossing ? getCrossingCost(crossing) : 0) +
+    (crossing && isBent(points) ? COSTS.bentCrossing : 0)
   );
 }
 
