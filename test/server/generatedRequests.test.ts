@@ -169,7 +169,7 @@ beforeAll(async () => {
     }
   }
   await Promise.all(Array.from({length: CONCURRENCY}, sendRemainingRequests));
-}, 180_000);
+});
 
 afterAll(async () => {
   await server?.close();

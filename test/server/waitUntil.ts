@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
-const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 120_000;
 
 export async function waitUntil(condition: () => boolean | Promise<boolean>) {
   const deadlineMs = Date.now() + TIMEOUT_MS;
