@@ -11,7 +11,7 @@ export function joinPhrases(parts: (string | null | false)[]): string {
 }
 
 /** Joins the parts that are present as sentences to be spoken. */
-export function joinSentences(parts: (string | null | false)[]): string {
+export function formatAsSentences(parts: (string | null | false)[]): string {
   return parts
     .flatMap(part => (part ? part.replace(/\.?$/, '.') : []))
     .join(' ');

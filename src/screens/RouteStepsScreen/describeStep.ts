@@ -1,6 +1,6 @@
 import type {i18n as I18n} from 'i18next';
 
-import {joinSentences} from '@/places/describePlace';
+import {formatAsSentences} from '@/places/describePlace';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
 import type {Step} from '@gilnoon/domain';
 
@@ -11,7 +11,7 @@ export function hasLeg(step: Step): boolean {
 
 /** Returns the step as it is spoken: "Step 2. Turn right. 50 meters to the next step." */
 export function describeStep(i18n: I18n, step: Step): string {
-  return joinSentences([
+  return formatAsSentences([
     i18n.t('routeSetup:steps.number', {number: step.index + 1}),
     step.text,
     hasLeg(step) &&

@@ -11,7 +11,7 @@ import {PlaceDialRow} from '@/places/components/PlaceDialRow';
 import {
   describeSituation,
   joinPhrases,
-  joinSentences,
+  formatAsSentences,
 } from '@/places/describePlace';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useOpenPlace} from '@/places/useOpenPlace';
@@ -52,7 +52,7 @@ export function ArrivalCard({plan, onDismiss}: ArrivalCardProps): ReactElement {
 
   function repeatArrival(): void {
     announcer.announce(
-      joinSentences([
+      formatAsSentences([
         t('arrival.message'),
         joinPhrases([
           target.name,

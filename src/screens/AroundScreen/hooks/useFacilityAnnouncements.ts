@@ -5,7 +5,7 @@ import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
 import {
   describeSituation,
   joinPhrases,
-  joinSentences,
+  formatAsSentences,
 } from '@/places/describePlace';
 import type {FacilityList} from '@/places/useFacilities';
 import {useLiveDescription} from '@/places/useLiveDescription';
@@ -55,7 +55,7 @@ export function useFacilityAnnouncements({
 
   const announceOutcome = useEffectEvent(() => {
     const hasSummary = isSummaryDue && status === 'ready';
-    announce(joinSentences([problem, hasSummary && describeList()]));
+    announce(formatAsSentences([problem, hasSummary && describeList()]));
     setAnnouncedProblem(problem);
     setIsSummaryDue(false);
   });

@@ -12,7 +12,7 @@ import {useAnnounceIfVisible} from '@/hooks/useStatusAnnouncement';
 import {
   describeAmbiguousCategory,
   joinPhrases,
-  joinSentences,
+  formatAsSentences,
 } from '@/places/describePlace';
 import {type Whereabouts, findWhereabouts} from '@/places/findWhereabouts';
 import {useLiveDescription} from '@/places/useLiveDescription';
@@ -56,7 +56,7 @@ export function useWhereAmI(): WhereAmI {
     landmark,
     isSavedData,
   }: Whereabouts): string {
-    return joinSentences([
+    return formatAsSentences([
       store.get(isLocationUncertainAtom) && t('place:locationUncertain'),
       isSavedData && t('savedData'),
       street &&

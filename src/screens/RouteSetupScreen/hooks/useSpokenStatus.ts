@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {joinSentences} from '@/places/describePlace';
+import {formatAsSentences} from '@/places/describePlace';
 import {useLiveDescription} from '@/places/useLiveDescription';
 import {useAppRuntime} from '@/runtime/AppRuntimeContext';
 import {formatSpokenDistance} from '@/speech/spokenUnits';
@@ -43,7 +43,7 @@ export function useSpokenStatus(
   function describeCaveat(): string | null {
     if (caveat?.kind === 'far_from_start') {
       const distance = formatSpokenDistance(i18n, caveat.distanceM);
-      return joinSentences([
+      return formatAsSentences([
         t('caveat.far_from_start', {distance}),
         t('caveat.farFromStartOffer'),
       ]);
@@ -53,7 +53,7 @@ export function useSpokenStatus(
 
   function describeProblem(problem: RouteProblem): string {
     const target = problem === 'already_there' && endpoints.destination;
-    return joinSentences([
+    return formatAsSentences([
       t(`problem.${problem}.title`),
       t(`problem.${problem}.body`),
       target && describeDirection(getEndpointPosition(target)),
@@ -67,14 +67,17 @@ export function useSpokenStatus(
       return describeProblem(status.problem);
     }
     if (status.kind === 'ready' && isNewStatus) {
-      return joinSentences([describeCaveat(), describePlan(i18n, status.plan)]);
+      return formatAsSentences([
+        describeCaveat(),
+        describePlan(i18n, status.plan),
+      ]);
     }
     if (
       status.kind === 'ready' &&
       previous?.route &&
       addsUnmarkedCrossing(status.plan.route, previous.route)
     ) {
-      return joinSentences([
+      return formatAsSentences([
         t('summary.changed'),
         describePlan(i18n, status.plan),
       ]);
