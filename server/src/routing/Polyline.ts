@@ -1,3 +1,5 @@
+import {bisectLeft} from 'd3-array';
+
 import {type Coordinates, getDistanceM} from '@gilnoon/domain';
 
 import {
@@ -44,8 +46,8 @@ export class Polyline {
   /** `offsetM` is clamped to the line. */
   getPointAt(offsetM: number): Point {
     const {points, offsetsM} = this;
-    const index = offsetsM.findIndex(vertexOffsetM => vertexOffsetM >= offsetM);
-    if (index <= 0) {
+    const index = bisectLeft(offsetsM, offsetM);
+    if (index === 0 || index === points.length) {
       return index === 0 ? points[0] : points[points.length - 1];
     }
     const fraction =

@@ -10,7 +10,7 @@ import {
 
 /** Every routing cost. The unit is one meter of mapped sidewalk. */
 export const COSTS = {
-  /** Cost per meter. None may be below 1, or the search's heuristic would overestimate. */
+  /** Cost per meter. */
   perMeter: {
     sidewalk: 1,
     /** Free of traffic, but with no curb to follow. */

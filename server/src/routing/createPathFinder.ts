@@ -3,12 +3,8 @@ import FlatQueue from 'flatqueue';
 import {type Graph, getNodeCount, isStreet} from './Graph';
 import type {Snap} from './Snap';
 import {COSTS, getEdgeCost, getStreetCrossingCost, getTurnCost} from './costs';
-import {
-  type Point,
-  getPlanarBearingDeg,
-  getPlanarDistanceM,
-  getPlanarLengthM,
-} from './plane';
+import {createLandmarks} from './createLandmarks';
+import {getPlanarBearingDeg, getPlanarLengthM} from './plane';
 
 /** An edge in one direction of travel. */
 export interface Traversal {
@@ -31,14 +27,13 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
   const nodeCount = getNodeCount(edges);
   const arcCount = 2 * edges.length;
   const edgeCosts = Float64Array.from(edges, getEdgeCost);
+  const landmarks = createLandmarks(edges, edgeCosts);
   const isStreetEdge = Uint8Array.from(edges, edge => Number(isStreet(edge)));
   const isUndergroundEdge = Uint8Array.from(edges, edge =>
     Number(edge.level === 'underground'),
   );
 
   const headNodes = new Int32Array(arcCount);
-  const headXs = new Float64Array(arcCount);
-  const headYs = new Float64Array(arcCount);
   const initialBearingsDeg = new Float32Array(arcCount);
   // The arcs that leave a node form a linked list.
   const firstArcs = new Int32Array(nodeCount).fill(NO_ARC);
@@ -49,8 +44,6 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
     const orientedPoints = isReversed ? points.toReversed() : points;
     const tailNode = isReversed ? targetNode : sourceNode;
     headNodes[arc] = isReversed ? sourceNode : targetNode;
-    headXs[arc] = orientedPoints[points.length - 1].x;
-    headYs[arc] = orientedPoints[points.length - 1].y;
     initialBearingsDeg[arc] = getPlanarBearingDeg(
       orientedPoints[0],
       orientedPoints[1],
@@ -106,7 +99,7 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
     arc: number,
     previousArc: number,
     cost: number,
-    goal: Point,
+    goalCosts: Float32Array,
   ): void {
     if (cost >= costs[arc]) {
       return;
@@ -114,10 +107,7 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
     reachedArcs.push(arc);
     costs[arc] = cost;
     previousArcs[arc] = previousArc;
-    queue.push(
-      arc,
-      cost + getPlanarDistanceM({x: headXs[arc], y: headYs[arc]}, goal),
-    );
+    queue.push(arc, cost + landmarks.getLowerBound(headNodes[arc], goalCosts));
   }
 
   function resetBuffers(): void {
@@ -150,18 +140,21 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
     }
 
     resetBuffers();
-    const goal = destination.point;
+    const goalCosts = landmarks.getCostsToPoint(
+      destination.edgeIndex,
+      destinationFraction,
+    );
     relaxArc(
       2 * start.edgeIndex,
       NO_ARC,
       edgeCosts[start.edgeIndex] * (1 - startFraction),
-      goal,
+      goalCosts,
     );
     relaxArc(
       2 * start.edgeIndex + 1,
       NO_ARC,
       edgeCosts[start.edgeIndex] * startFraction,
-      goal,
+      goalCosts,
     );
 
     let best = {cost: Infinity, previousArc: NO_ARC, arc: NO_ARC};
@@ -182,7 +175,7 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
         const entryCost = costs[arc] + getTransitionCost(arc, nextArc);
         const edgeCost = edgeCosts[nextArc >> 1];
         if (nextArc >> 1 !== destination.edgeIndex) {
-          relaxArc(nextArc, arc, entryCost + edgeCost, goal);
+          relaxArc(nextArc, arc, entryCost + edgeCost, goalCosts);
           continue;
         }
         const cost =

@@ -48,6 +48,31 @@ function getRoadSide({edge: {roadSide}, isReversed}: Leg): Side | null {
   return roadSide === 'left' ? 'right' : 'left';
 }
 
+interface Stretch {
+  leg: Leg;
+  lengthM: number;
+}
+
+/** Returns the value that covers the greatest length, ignoring null. */
+function findDominantValue<Value>(
+  stretches: Stretch[],
+  getValue: (leg: Leg) => Value | null,
+): Value | null {
+  const lengthsM = new Map<Value | null, number>([[null, -1]]);
+  let dominantValue: Value | null = null;
+  for (const {leg, lengthM} of stretches) {
+    const value = getValue(leg);
+    if (value !== null) {
+      const totalM = (lengthsM.get(value) ?? 0) + lengthM;
+      lengthsM.set(value, totalM);
+      if (totalM > lengthsM.get(dominantValue)!) {
+        dominantValue = value;
+      }
+    }
+  }
+  return dominantValue;
+}
+
 /** Describes the path between two offsets by what covers most of its beginning. */
 export function describePath(
   legs: Leg[],
@@ -55,43 +80,22 @@ export function describePath(
   toM: number,
 ): PathDescription {
   const limitM = Math.min(toM, fromM + DESCRIBED_LENGTH_M);
-  const describedLegs = legs.filter(
-    leg => leg.endM > fromM && leg.startM < limitM,
-  );
+  const stretches = legs
+    .filter(leg => leg.endM > fromM && leg.startM < limitM)
+    .map(leg => ({
+      leg,
+      lengthM: Math.min(leg.endM, limitM) - Math.max(leg.startM, fromM),
+    }));
 
-  function findDominantValue<Value>(
-    candidates: Leg[],
-    getValue: (leg: Leg) => Value | null,
-  ): Value | null {
-    const lengthsM = new Map<Value, number>();
-    for (const leg of candidates) {
-      const value = getValue(leg);
-      if (value !== null) {
-        lengthsM.set(
-          value,
-          (lengthsM.get(value) ?? 0) +
-            Math.min(leg.endM, limitM) -
-            Math.max(leg.startM, fromM),
-        );
-      }
-    }
-    return (
-      [...lengthsM].sort((first, second) => second[1] - first[1])[0]?.[0] ??
-      null
-    );
-  }
-
-  const pathKind = findDominantValue(describedLegs, leg =>
-    getPathKind(leg.edge),
-  );
-  const matchingLegs = describedLegs.filter(
-    leg => getPathKind(leg.edge) === pathKind,
+  const pathKind = findDominantValue(stretches, leg => getPathKind(leg.edge));
+  const matchingStretches = stretches.filter(
+    ({leg}) => getPathKind(leg.edge) === pathKind,
   );
   return {
     pathKind: pathKind ?? 'inferred_sidewalk',
-    name: findDominantValue(matchingLegs, ({edge}) =>
+    name: findDominantValue(matchingStretches, ({edge}) =>
       edge.kind === 'platform' ? PLATFORM_NAME : edge.name,
     ),
-    roadSide: findDominantValue(matchingLegs, getRoadSide),
+    roadSide: findDominantValue(matchingStretches, getRoadSide),
   };
 }

@@ -145,9 +145,11 @@ function getStreetCrossing(legs: Leg[], index: number): Feature | null {
 
 function findStreetCrossings(legs: Leg[]): Feature[] {
   const features: Feature[] = [];
-  for (const feature of legs.flatMap(
-    (_, index) => getStreetCrossing(legs, index) ?? [],
-  )) {
+  for (let index = 0; index < legs.length; index++) {
+    const feature = getStreetCrossing(legs, index);
+    if (feature === null) {
+      continue;
+    }
     const previous = features.at(-1);
     if (
       previous &&

@@ -1,3 +1,4 @@
+import {bisectLeft, bisectRight} from 'd3-array';
 import simplify from 'simplify-js';
 
 import {type Maneuver, getAngleDifferenceDeg} from '@gilnoon/domain';
@@ -19,14 +20,14 @@ const MIN_SLIGHT_TURN_DEG = 30;
 const MIN_TURN_DEG = 60;
 const MIN_UTURN_DEG = 155;
 
-/** Returns the change of direction at `offsetM`, measured no farther than its neighbors in `offsetsM`. Positive is to the right. */
+/** Returns the change of direction at `offsetM`, measured no farther than its neighbors in the sorted `offsetsM`. Positive is to the right. */
 export function getTurnAngleDeg(
   polyline: Polyline,
   offsetsM: number[],
   offsetM: number,
 ): number {
-  const previousM = offsetsM.findLast(otherM => otherM < offsetM);
-  const nextM = offsetsM.find(otherM => otherM > offsetM);
+  const previousM = offsetsM[bisectLeft(offsetsM, offsetM) - 1];
+  const nextM = offsetsM[bisectRight(offsetsM, offsetM)];
   if (previousM === undefined || nextM === undefined) {
     return 0;
   }
