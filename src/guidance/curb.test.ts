@@ -218,4 +218,16 @@ describe('field scenarios', () => {
     expect(walk.getSpeech(/meters long/)).toHaveLength(3);
     expect(walk.getSpeech(/turn|bear/i)).toEqual([]);
   });
+
+  test('a slight turn 60 m past a crosswalk is called, although it restores the direction before it', async () => {
+    const walk = await startTestWalk(
+      createTestPlan([
+        [NORTH, 60],
+        [40, 68, createCrosswalk({lengthM: 8})],
+        [NORTH, 60],
+      ]),
+    );
+    await walk.walkTo(140);
+    expect(walk.getSpeech(/^Bear left/)).toHaveLength(1);
+  });
 });

@@ -8,6 +8,8 @@ const BEARING_LENGTH_M = 10;
 const MAX_IGNORED_APPROACH_M = 8;
 /** The street counts as straight if it bends by less than this across a crossing. */
 const STRAIGHT_STREET_DEG = 20;
+/** A bend farther than this past the far curb is a turn of its own. */
+const MAX_KINK_DISTANCE_M = 5;
 
 /** A route with its steps sorted by the rules that apply to them. Each list is in route order. */
 export interface GuidedRoute {
@@ -107,7 +109,11 @@ export function getDirectedStartM({
 /** True for a slight bend that only undoes the skew of the crossing before it. */
 function isKink(line: RouteLine, steps: Step[], step: Step): boolean {
   const crossing = steps[step.index - 1];
-  if (!step.maneuver.startsWith('slight') || !isCrossing(crossing)) {
+  if (
+    !step.maneuver.startsWith('slight') ||
+    !isCrossing(crossing) ||
+    step.offsetM - getHazardEndM(crossing) > MAX_KINK_DISTANCE_M
+  ) {
     return false;
   }
   const streetBendDeg = getAngleDifferenceDeg(
