@@ -1,6 +1,6 @@
 import type {Crossing, LocalizedText, Stairs} from '@gilnoon/domain';
 
-import type {Point} from './plane';
+import {type Point, getPlanarBearingDeg} from './plane';
 
 export type EdgeKind =
   | 'sidewalk'
@@ -29,6 +29,9 @@ export type Level = 'ground' | 'separated' | 'underground';
 
 export type Side = 'left' | 'right';
 
+/** The assumed width of a minor street without a surveyed crosswalk. */
+export const MINOR_STREET_WIDTH_M = 6;
+
 export interface GraphCrossing extends Omit<
   Crossing,
   'roadName' | 'endsOnIsland'
@@ -50,6 +53,12 @@ export interface GraphEdge {
   crossing: GraphCrossing | null;
   points: Point[];
   lengthM: number;
+}
+
+/** An edge in one direction of travel. */
+export interface Traversal {
+  edgeIndex: number;
+  isReversed: boolean;
 }
 
 export interface GraphNode {
@@ -85,4 +94,14 @@ export function getNodeCount(edges: EdgeEnds[]): number {
 
 export function isStreet({kind}: GraphEdge): boolean {
   return kind === 'shared_street' || kind === 'parking_aisle';
+}
+
+/** Returns the bearing of the first segment in the direction of travel. */
+export function getInitialBearingDeg(
+  {points}: GraphEdge,
+  isReversed: boolean,
+): number {
+  return isReversed
+    ? getPlanarBearingDeg(points[points.length - 1], points[points.length - 2])
+    : getPlanarBearingDeg(points[0], points[1]);
 }

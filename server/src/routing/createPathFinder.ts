@@ -1,16 +1,16 @@
 import FlatQueue from 'flatqueue';
 
-import {type Graph, getNodeCount, isStreet} from './Graph';
+import {
+  type Graph,
+  type Traversal,
+  getInitialBearingDeg,
+  getNodeCount,
+  isStreet,
+} from './Graph';
 import type {Snap} from './Snap';
 import {COSTS, getEdgeCost, getStreetCrossingCost, getTurnCost} from './costs';
 import {createLandmarks} from './createLandmarks';
-import {getPlanarBearingDeg, getPlanarLengthM} from './plane';
-
-/** An edge in one direction of travel. */
-export interface Traversal {
-  edgeIndex: number;
-  isReversed: boolean;
-}
+import {getPlanarLengthM} from './plane';
 
 /** Returns the cheapest sequence from the edge of `start` to the edge of `destination`, both included. */
 export type PathFinder = (start: Snap, destination: Snap) => Traversal[] | null;
@@ -40,13 +40,12 @@ export function createPathFinder({edges, nodes}: Graph): PathFinder {
   const nextArcs = new Int32Array(arcCount);
   for (let arc = 0; arc < arcCount; arc++) {
     const {edgeIndex, isReversed} = toTraversal(arc);
-    const {sourceNode, targetNode, points} = edges[edgeIndex];
-    const orientedPoints = isReversed ? points.toReversed() : points;
+    const {sourceNode, targetNode} = edges[edgeIndex];
     const tailNode = isReversed ? targetNode : sourceNode;
     headNodes[arc] = isReversed ? sourceNode : targetNode;
-    initialBearingsDeg[arc] = getPlanarBearingDeg(
-      orientedPoints[0],
-      orientedPoints[1],
+    initialBearingsDeg[arc] = getInitialBearingDeg(
+      edges[edgeIndex],
+      isReversed,
     );
     nextArcs[arc] = firstArcs[tailNode];
     firstArcs[tailNode] = arc;

@@ -3,6 +3,7 @@ import {type Step, getDistanceM} from '@gilnoon/domain';
 import type {Graph} from './Graph';
 import type {RouteGeometry, RouteQuery, Router} from './Router';
 import {SIGNAL_WAIT_S, WALKING_SPEED_MPS} from './costs';
+import {createBranchLookup} from './createBranchLookup';
 import {createPathFinder} from './createPathFinder';
 import {createSnapper} from './createSnapper';
 import {roundToCentimeters, toPoint} from './plane';
@@ -41,6 +42,7 @@ function getDurationS(distanceM: number, steps: Step[]): number {
 export function createRouter(graph: Graph): Router {
   const snapPositions = createSnapper(graph);
   const findPath = createPathFinder(graph);
+  const findBranches = createBranchLookup(graph.edges);
   return {
     findRoute(query) {
       if (getDistanceM(query.start, query.destination) < SAME_POSITION_M) {
@@ -55,6 +57,7 @@ export function createRouter(graph: Graph): Router {
       }
       const walk = traceWalk(
         graph,
+        findBranches,
         path,
         {position: start, snap: snaps[0]},
         {position: destination, snap: snaps[1]},

@@ -1,7 +1,7 @@
-import type {Graph, GraphEdge, GraphNode} from './Graph';
+import type {Graph, GraphEdge, GraphNode, Traversal} from './Graph';
 import {Polyline} from './Polyline';
 import type {Snap} from './Snap';
-import type {Traversal} from './createPathFinder';
+import type {Branch, BranchLookup} from './createBranchLookup';
 import type {Point} from './plane';
 
 /** The walked part of one edge. */
@@ -12,6 +12,8 @@ export interface Leg {
   endM: number;
   /** The attributes of the node at `endM`. Null on the last leg, which ends within its edge. */
   endNode: GraphNode | null;
+  /** The shared streets that branch off at `endM`. */
+  branches: Branch[];
 }
 
 /** A route's geometry. The links from the start and to the destination lie before the first leg and after the last. */
@@ -44,6 +46,7 @@ function getVerticesBetween(
 
 export function traceWalk(
   graph: Graph,
+  findBranches: BranchLookup,
   path: Traversal[],
   start: SnappedPosition,
   destination: SnappedPosition,
@@ -67,7 +70,15 @@ export function traceWalk(
       ? null
       : (graph.nodes.get(isReversed ? edge.sourceNode : edge.targetNode) ??
         null);
-    return {edge, isReversed, startM, endM: polyline.lengthM, endNode};
+    const branches = exit ? [] : findBranches(path[index], path[index + 1]);
+    return {
+      edge,
+      isReversed,
+      startM,
+      endM: polyline.lengthM,
+      endNode,
+      branches,
+    };
   });
   if (destination.snap.isLinked) {
     polyline.appendPoint(destination.position);

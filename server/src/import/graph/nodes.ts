@@ -1,7 +1,6 @@
+import {MINOR_STREET_WIDTH_M} from '../../routing/Graph';
 import {CONFLATION_RADIUS_M, MERGE_RECORD_FLAGS} from './crosswalkRecords';
 
-/** The assumed width of a minor street without a surveyed crosswalk. */
-const MINOR_STREET_WIDTH_M = 6;
 const MAX_MINOR_CROSSWALK_LENGTH_M = 20;
 /** A city elevator marks a change of level that OSM maps this near it without stairs or an elevator. */
 const CITY_ELEVATOR_RADIUS_M = 10;

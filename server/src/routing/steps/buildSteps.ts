@@ -2,22 +2,16 @@ import type {Crossing, Language, Step} from '@gilnoon/domain';
 
 import {roundToCentimeters, toCoordinates} from '../plane';
 import type {Walk} from '../traceWalk';
+import type {StepPosition} from './StepPosition';
 import {type PathDescription, describePath} from './describePath';
-import {type Feature, findFeatures} from './findFeatures';
-import {findTrafficChanges, findUndergroundChanges} from './findPathChanges';
-import {
-  MIN_STEP_SPACING_M,
-  findTurns,
-  getManeuver,
-  getTurnAngleDeg,
-  isNearAny,
-  sortOffsets,
-} from './findTurns';
+import type {Feature} from './findFeatures';
+import {findStepPositions} from './findStepPositions';
+import {MIN_STEP_SPACING_M} from './findTurns';
 import {formatStepText} from './formatStepText';
 import {STEP_PHRASES} from './stepPhrases';
 
-/** A shorter link from the path to the destination is not a leg. */
-const MIN_FINAL_APPROACH_M = 1;
+/** A step with less path than this before the next one describes the path beyond it. */
+const MIN_DESCRIBED_LENGTH_M = 1;
 
 const APPROACH: PathDescription = {
   pathKind: 'approach',
@@ -25,67 +19,33 @@ const APPROACH: PathDescription = {
   roadSide: null,
 };
 
-interface StepPosition {
-  offsetM: number;
-  feature?: Feature;
-}
-
-function findStepPositions({polyline, legs}: Walk): StepPosition[] {
-  const features = findFeatures(legs);
-  const pathStartM = legs[0].startM;
-  const pathEndM = legs[legs.length - 1].endM;
-  const featureOffsetsM = features.map(feature => feature.startM);
-  const plainOffsetsM = featureOffsetsM.includes(0) ? [] : [0];
-  if (polyline.lengthM - pathEndM >= MIN_FINAL_APPROACH_M && pathEndM > 0) {
-    plainOffsetsM.push(pathEndM);
-  }
-  const getOffsetsM = (): number[] => [
-    ...featureOffsetsM,
-    ...plainOffsetsM,
-    polyline.lengthM,
-  ];
-  const addUnlessNearStep = (offsetM: number): void => {
-    const isInCrossing = features.some(
-      ({crossing, startM, endM}) =>
-        crossing && offsetM > startM && offsetM < endM,
-    );
-    if (!isNearAny(offsetM, getOffsetsM()) && !isInCrossing) {
-      plainOffsetsM.push(offsetM);
-    }
-  };
-
-  addUnlessNearStep(pathStartM);
-  plainOffsetsM.push(
-    ...findUndergroundChanges(legs).filter(
-      offsetM => !getOffsetsM().includes(offsetM),
-    ),
-  );
-  plainOffsetsM.push(...findTurns(polyline, features, getOffsetsM()));
-  findTrafficChanges(legs).forEach(addUnlessNearStep);
-
-  const positions = [
-    ...features.map(feature => ({offsetM: feature.startM, feature})),
-    ...plainOffsetsM.map(offsetM => ({offsetM})),
-  ];
-  return positions.sort((first, second) => first.offsetM - second.offsetM);
-}
-
 /** A crossing's step describes the path beyond its far curb. */
 function describeLeg(
   {legs}: Walk,
   {offsetM, feature}: StepPosition,
   nextOffsetM: number,
 ): PathDescription {
+  const pathStartM = legs[0].startM;
+  const pathEndM = legs[legs.length - 1].endM;
   const isFirstApproach =
-    offsetM === 0 && !feature && legs[0].startM >= MIN_STEP_SPACING_M;
-  if (isFirstApproach || (!feature && offsetM >= legs[legs.length - 1].endM)) {
+    offsetM === 0 && !feature && pathStartM >= MIN_STEP_SPACING_M;
+  if (isFirstApproach || (!feature && offsetM >= pathEndM)) {
     return APPROACH;
   }
-  const fromM = feature?.crossing ? feature.endM : offsetM;
+  // The links have no path, so the described stretch stays between them.
+  const fromM = Math.max(
+    pathStartM,
+    Math.min(
+      feature?.crossing ? feature.endM : offsetM,
+      pathEndM - MIN_DESCRIBED_LENGTH_M,
+    ),
+  );
   return describePath(
     legs,
     fromM,
-    nextOffsetM - fromM < 1 ? fromM + MIN_STEP_SPACING_M : nextOffsetM,
+    nextOffsetM - fromM < MIN_DESCRIBED_LENGTH_M
+      ? fromM + MIN_STEP_SPACING_M
+      : nextOffsetM,
   );
 }
 
@@ -125,23 +85,11 @@ export function createArrivalStep(
 export function buildSteps(walk: Walk, language: Language): Step[] {
   const {polyline} = walk;
   const positions = findStepPositions(walk);
-  // A crossing's direction is measured to its far curb, and the direction of what follows from there.
-  const farCurbsM = positions.flatMap(({feature}) =>
-    feature?.crossing ? [feature.endM] : [],
-  );
-  const stepOffsetsM = [
-    ...positions.map(position => position.offsetM),
-    polyline.lengthM,
-  ];
-  const directionLimitsM = sortOffsets([
-    ...stepOffsetsM,
-    ...farCurbsM.filter(curbM => !isNearAny(curbM, stepOffsetsM)),
-  ]);
 
   const steps: Step[] = [];
   positions.forEach((position, index) => {
-    const {offsetM, feature} = position;
-    const nextOffsetM = stepOffsetsM[index + 1];
+    const {offsetM, feature, maneuver} = position;
+    const nextOffsetM = positions[index + 1]?.offsetM ?? polyline.lengthM;
     const {pathKind, name, roadSide} = describeLeg(walk, position, nextOffsetM);
     const {lat, lon} = toCoordinates(polyline.getPointAt(offsetM));
     const step: Step = {
@@ -152,9 +100,7 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
       distanceM: roundToCentimeters(
         roundToCentimeters(nextOffsetM) - roundToCentimeters(offsetM),
       ),
-      maneuver: getManeuver(
-        getTurnAngleDeg(polyline, directionLimitsM, offsetM),
-      ),
+      maneuver,
       hazard: feature?.hazard ?? 'none',
       pathKind,
       streetName: name?.[language] ?? null,

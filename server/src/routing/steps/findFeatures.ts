@@ -14,7 +14,7 @@ export interface Feature {
 }
 
 /** A path that follows a street for less than this only shifts sideways while crossing it. */
-const MAX_DOGLEG_M = 8;
+export const MAX_DOGLEG_M = 8;
 /** Street crossings with a smaller gap are the two lanes of one mouth. */
 const MIN_STREET_CROSSING_GAP_M = 3;
 const MAX_ISLAND_LENGTH_M = 30;

@@ -1,0 +1,82 @@
+import type {Walk} from '../traceWalk';
+import type {StepPosition} from './StepPosition';
+import {type Feature, findFeatures} from './findFeatures';
+import {findTrafficChanges, findUndergroundChanges} from './findPathChanges';
+import {
+  findTurns,
+  getManeuver,
+  getTurnAngleDeg,
+  isNearAny,
+  sortOffsets,
+} from './findTurns';
+import {insertJunctionCrossings} from './insertJunctionCrossings';
+
+/** A shorter link from the path to the destination is not a leg. */
+const MIN_FINAL_APPROACH_M = 1;
+
+/** Returns the offsets of the steps without a feature: the start, the links, turns and changes of path. */
+function findPlainOffsets(
+  {polyline, legs}: Walk,
+  features: Feature[],
+): number[] {
+  const pathStartM = legs[0].startM;
+  const pathEndM = legs[legs.length - 1].endM;
+  const featureOffsetsM = features.map(feature => feature.startM);
+  const plainOffsetsM = featureOffsetsM.includes(0) ? [] : [0];
+  if (polyline.lengthM - pathEndM >= MIN_FINAL_APPROACH_M && pathEndM > 0) {
+    plainOffsetsM.push(pathEndM);
+  }
+  const getOffsetsM = (): number[] => [
+    ...featureOffsetsM,
+    ...plainOffsetsM,
+    polyline.lengthM,
+  ];
+  const addUnlessNearStep = (offsetM: number): void => {
+    const isInCrossing = features.some(
+      ({crossing, startM, endM}) =>
+        crossing && offsetM > startM && offsetM < endM,
+    );
+    if (!isNearAny(offsetM, getOffsetsM()) && !isInCrossing) {
+      plainOffsetsM.push(offsetM);
+    }
+  };
+
+  addUnlessNearStep(pathStartM);
+  plainOffsetsM.push(
+    ...findUndergroundChanges(legs).filter(
+      offsetM => !getOffsetsM().includes(offsetM),
+    ),
+  );
+  plainOffsetsM.push(...findTurns(polyline, features, getOffsetsM()));
+  findTrafficChanges(legs).forEach(addUnlessNearStep);
+  return plainOffsetsM;
+}
+
+/** Returns where each step but the arrival begins, in route order. */
+export function findStepPositions(walk: Walk): StepPosition[] {
+  const {polyline, legs} = walk;
+  const features = findFeatures(legs);
+  const positions = [
+    ...features.map(feature => ({offsetM: feature.startM, feature})),
+    ...findPlainOffsets(walk, features).map(offsetM => ({offsetM})),
+  ];
+  const stepOffsetsM = [
+    ...positions.map(position => position.offsetM),
+    polyline.lengthM,
+  ];
+  // A crossing's direction is measured to its far curb, and the direction of what follows from there.
+  const farCurbsM = features
+    .filter(({crossing, endM}) => crossing && !isNearAny(endM, stepOffsetsM))
+    .map(crossing => crossing.endM);
+  const directionLimitsM = sortOffsets([...stepOffsetsM, ...farCurbsM]);
+
+  return insertJunctionCrossings(
+    legs,
+    positions.map(position => ({
+      ...position,
+      maneuver: getManeuver(
+        getTurnAngleDeg(polyline, directionLimitsM, position.offsetM),
+      ),
+    })),
+  ).sort((first, second) => first.offsetM - second.offsetM);
+}
