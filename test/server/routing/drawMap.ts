@@ -17,6 +17,8 @@ export interface MapDrawing {
   /** Keyed by the names of the way's nodes, in order. */
   ways: Record<string, OsmTags>;
   nodes?: Record<string, OsmTags>;
+  /** Keyed by the keys of the member ways, separated by spaces. */
+  relations?: Record<string, OsmTags>;
 }
 
 export interface DrawnMap {
@@ -24,7 +26,12 @@ export interface DrawnMap {
   elements: OsmElement[];
 }
 
-export function drawMap({grid, ways, nodes = {}}: MapDrawing): DrawnMap {
+export function drawMap({
+  grid,
+  ways,
+  nodes = {},
+  relations = {},
+}: MapDrawing): DrawnMap {
   const points: DrawnMap['points'] = {};
   grid.split('\n').forEach((line, row) => {
     const rowStart = offsetCoordinates(ORIGIN, 180, row * ROW_HEIGHT_M);
@@ -44,6 +51,16 @@ export function drawMap({grid, ways, nodes = {}}: MapDrawing): DrawnMap {
       type: 'way',
       id: index + 1,
       refs: [...names].map(getNodeId),
+      tags,
+    })),
+    ...Object.entries(relations).map(([wayKeys, tags], index): OsmElement => ({
+      type: 'relation',
+      id: index + 1,
+      members: wayKeys.split(' ').map(wayKey => ({
+        type: 'way',
+        ref: Object.keys(ways).indexOf(wayKey) + 1,
+        role: 'outer',
+      })),
       tags,
     })),
   ];

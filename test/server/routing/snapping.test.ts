@@ -1,3 +1,4 @@
+import type {MapDrawing} from './drawMap';
 import {
   CROSSWALK,
   FOOTWAY,
@@ -132,23 +133,34 @@ describe('snapping', () => {
     expect(getHazards(map.getRoute('1', '2'))).toEqual([]);
   });
 
-  test('a shop in a station building above the tracks is reached', async () => {
-    const map = await importMap({
-      grid: `
+  test.each<[string, Omit<MapDrawing, 'grid'>]>([
+    ['a way', {ways: {EFGHE: {building: 'train_station'}}}],
+    [
+      'a multipolygon',
+      {
+        ways: {EFG: {}, GHE: {}},
+        relations: {
+          'EFG GHE': {type: 'multipolygon', building: 'train_station'},
+        },
+      },
+    ],
+  ])(
+    'a shop above the tracks is reached in a station building mapped as %s',
+    async (_, {ways, relations}) => {
+      const map = await importMap({
+        grid: `
         1-------------------B
               E---------F
       C=======|=========|=======D
               |    2    |
               H---------G`,
-      ways: {
-        '1B': FOOTWAY,
-        CD: {railway: 'rail'},
-        EFGHE: {building: 'train_station'},
-      },
-    });
+        ways: {...ways, '1B': FOOTWAY, CD: {railway: 'rail'}},
+        relations,
+      });
 
-    expect(map.findRoute('1', '2')).not.toBeNull();
-  });
+      expect(map.findRoute('1', '2')).not.toBeNull();
+    },
+  );
 
   test('there is no route far from any path', async () => {
     const map = await importMap({

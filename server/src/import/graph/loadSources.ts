@@ -8,6 +8,7 @@ import {
 
 import type {ImportContext} from '../ImportContext';
 import type {OsmTags} from '../osm/OsmElement';
+import {SELECT_BUILDINGS} from './buildings';
 import {classifyCrosswalk} from './classifyCrosswalk';
 import {classifyPath, isImpassableLine, isImpassableNode} from './classifyPath';
 import {classifyRoad, hasTag, isTunnel} from './classifyRoad';
@@ -53,11 +54,7 @@ const SELECT_OSM = `
   FROM osm_node
   WHERE (tags ?| '{barrier,crossing}' OR tags->>'highway' IN ('crossing', 'elevator'))
     AND ST_Intersects((SELECT source_extent FROM walk_region), geom);
-  ${indexGeometry('walk_point')}
-
-  CREATE TEMP TABLE walk_building AS
-  SELECT geom FROM walk_way WHERE tags->>'building' NOT IN ('no', 'roof', 'bridge') AND NOT tags ? 'layer';
-  ${indexGeometry('walk_building')}`;
+  ${indexGeometry('walk_point')}`;
 
 const CROSSWALK_COLUMNS =
   '"isMarked" boolean, "hasSignal" boolean, "hasAudibleSignal" boolean, "hasTactilePaving" boolean';
@@ -203,8 +200,8 @@ async function loadCityPoints(
 
 /**
  * Copies what lies within the margin of the active service areas into temporary tables:
- * `walk_road`, `walk_path_way`, `walk_point`, `walk_building`, `walk_obstacle`,
- * `walk_crosswalk`, `walk_audible_signal` and `walk_city_elevator`.
+ * `walk_road`, `walk_path_way`, `walk_point`, `walk_building_outline`, `walk_building`,
+ * `walk_obstacle`, `walk_crosswalk`, `walk_audible_signal` and `walk_city_elevator`.
  */
 export async function loadSources(context: ImportContext): Promise<void> {
   const {client, openData} = context;
@@ -216,6 +213,7 @@ export async function loadSources(context: ImportContext): Promise<void> {
     JSON.stringify({type: 'GeometryCollection', geometries}),
   ]);
   await client.query(SELECT_OSM);
+  await client.query(SELECT_BUILDINGS);
   await loadWays(client);
   await loadClosedGates(client);
   await loadCrosswalks(context);

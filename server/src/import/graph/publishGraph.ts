@@ -34,8 +34,8 @@ export const PUBLISH_GRAPH = `
   FROM (
     -- The shops of a station building are above its tracks.
     SELECT kind, coalesce(ST_Difference(geom, (
-      SELECT ST_Union(ST_MakeValid(ST_BuildArea(way.geom))) FROM walk_way AS way
-      WHERE way.geom && obstacle.geom AND tags->>'building' NOT IN ('no', 'roof'))), geom) AS geom
+      SELECT ST_Union(ST_MakeValid(ST_BuildArea(outline.geom))) FROM walk_building_outline AS outline
+      WHERE outline.geom && obstacle.geom)), geom) AS geom
     FROM walk_obstacle AS obstacle WHERE kind = 'railway'
     UNION ALL
     SELECT kind, geom FROM walk_obstacle WHERE kind <> 'railway'
