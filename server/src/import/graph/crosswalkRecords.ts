@@ -7,6 +7,14 @@ const CITY_POINT_RADIUS_M = 12;
 export const CONFLATION_RADIUS_M = 12;
 
 /**
+ * A line that meets a major road at less than this runs along it: a bus platform among the city's crosswalks,
+ * or a footway drawn onto the center line. Only an OSM crossing way is trusted at such an angle.
+ */
+export const MIN_CROSSING_ANGLE_DEG = 35;
+/** The same for an OSM crossing way, and for any line over a minor street. */
+const MIN_TRUSTED_ANGLE_DEG = 20;
+
+/**
  * Creates `walk_center_line` (segments of every road and minor street) and `walk_crosswalk_record`:
  * a row for each point where a source puts a crosswalk on a center line, with what that source knows.
  */
@@ -26,7 +34,8 @@ export const BUILD_CROSSWALK_RECORDS = `
   FROM walk_crosswalk AS crosswalk
   JOIN walk_center_line AS center_line ON ST_DWithin(center_line.geom, crosswalk.geom, 0.001)
   WHERE ST_Dimension(crosswalk.geom) = 1
-    AND NOT pg_temp.is_parallel(bearing, pg_temp.get_bearing(crosswalk.geom), 20)
+    AND NOT pg_temp.is_parallel(bearing, pg_temp.get_bearing(crosswalk.geom),
+      CASE WHEN source = 'city' AND is_major THEN ${MIN_CROSSING_ANGLE_DEG} ELSE ${MIN_TRUSTED_ANGLE_DEG} END)
   UNION ALL
   SELECT is_marked, has_signal, has_audible_signal, has_tactile_paving, is_major, is_link, bearing,
     NULL, ST_ClosestPoint(center_line.geom, crosswalk.geom)

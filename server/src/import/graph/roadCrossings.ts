@@ -1,5 +1,9 @@
 import {MIN_CURB_DISTANCE_M, RANKS} from './crossingAxes';
-import {CONFLATION_RADIUS_M, MERGE_RECORD_FLAGS} from './crosswalkRecords';
+import {
+  CONFLATION_RADIUS_M,
+  MERGE_RECORD_FLAGS,
+  MIN_CROSSING_ANGLE_DEG,
+} from './crosswalkRecords';
 import {indexGeometry} from './sqlFunctions';
 
 /** Two OSM crossing ways are distinct crosswalks unless they nearly coincide. */
@@ -44,6 +48,8 @@ const REMOVE_IMPLAUSIBLE_AXES = `
     HAVING (
         bool_or(EXISTS (SELECT FROM walk_crosswalk_record AS other WHERE is_major AND is_marked AND ${IS_SAME_CROSSWALK}))
         OR (sum(lane_count) <= ${MAX_UNMARKED_LANE_COUNT} AND 2 * max(offset_m) <= ${MAX_UNMARKED_LENGTH_M}))
+      AND (axis.rank = ${RANKS.osmCrossingWay}
+        OR NOT bool_and(pg_temp.is_parallel(road_bearing, pg_temp.get_bearing(axis.geom), ${MIN_CROSSING_ANGLE_DEG})))
       AND (axis.rank <> ${RANKS.guessed} OR (
         bool_and(pg_temp.is_parallel(road_bearing + pi() / 2, pg_temp.get_bearing(axis.geom), ${MAX_GUESSED_SKEW_DEG}))
         AND ST_Length(axis.geom) <= 2 * sum(offset_m) + ${MAX_GUESSED_MEDIAN_M})));`;
