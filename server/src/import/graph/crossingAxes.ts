@@ -49,7 +49,7 @@ const ADD_OSM_AXES = `
           cos(ST_Angle(ST_PointN(line, greatest(vertex.path[1] - 1, 1)), vertex.geom, ST_PointN(line, vertex.path[1] + 1)))
             > -cosd(${ISLAND_BEND_DEG})
           OR EXISTS (SELECT FROM walk_line WHERE NOT is_street AND ST_DWithin(walk_line.geom, vertex.geom, 0.001)))))
-  FROM (SELECT is_crossing_way, ST_LineMerge(ST_Collect(geom)) AS lines FROM walk_road_traversal GROUP BY 1) AS merged,
+  FROM (SELECT is_crossing_way, ST_LineMerge(ST_Collect(geom ORDER BY geom)) AS lines FROM walk_road_traversal GROUP BY 1) AS merged,
     pg_temp.dump_lines(lines) AS line;
 
   ${JOIN_DIAGONALS}

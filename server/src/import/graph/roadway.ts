@@ -19,7 +19,7 @@ const MAX_SHORT_BRIDGE_LENGTH_M = 100;
 /** Gaps of twice this width between carriageways are medians. */
 const GAP_RADIUS_M = 3;
 /** A hole in the roadway is a traffic island, not a block, when no circle of this radius fits in it. */
-const ISLAND_RADIUS_M = 7;
+export const ISLAND_RADIUS_M = 7;
 
 /** A surface road is on the ground, or on a short bridge that passes over no other road. */
 const SELECT_SURFACE_ROADS = `
