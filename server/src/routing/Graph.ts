@@ -49,7 +49,7 @@ export interface GraphEdge {
   roadSide: Side | null;
   stairs: Stairs | null;
   /** Edges of one OSM way share it. */
-  wayId: string | null;
+  wayId: number | null;
   crossing: GraphCrossing | null;
   points: Point[];
   lengthM: number;

@@ -4,7 +4,6 @@ import {type Coordinates, getDistanceM} from '@gilnoon/domain';
 
 import {
   type Point,
-  getPlanarBearingDeg,
   getPlanarDistanceM,
   interpolatePoint,
   toCoordinates,
@@ -53,13 +52,5 @@ export class Polyline {
     const fraction =
       (offsetM - offsetsM[index - 1]) / (offsetsM[index] - offsetsM[index - 1]);
     return interpolatePoint(points[index - 1], points[index], fraction);
-  }
-
-  /** Returns the bearing of the chord between two offsets. */
-  getBearingDeg(fromOffsetM: number, toOffsetM: number): number {
-    return getPlanarBearingDeg(
-      this.getPointAt(fromOffsetM),
-      this.getPointAt(toOffsetM),
-    );
   }
 }

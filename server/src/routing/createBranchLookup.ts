@@ -1,5 +1,3 @@
-import {group} from 'd3-array';
-
 import {normalizeDegrees} from '@gilnoon/domain';
 
 import {
@@ -7,6 +5,7 @@ import {
   type Side,
   type Traversal,
   getInitialBearingDeg,
+  getNodeCount,
 } from './Graph';
 
 /** A shared street that leaves a node of the route and is not walked. */
@@ -18,35 +17,50 @@ export interface Branch {
 /** Returns the branches at the node between two consecutive traversals. */
 export type BranchLookup = (from: Traversal, to: Traversal) => Branch[];
 
+interface StreetEnd {
+  edgeIndex: number;
+  /** Away from the node. */
+  bearingDeg: number;
+}
+
 export function createBranchLookup(edges: GraphEdge[]): BranchLookup {
-  const getTailNode = ({edgeIndex, isReversed}: Traversal): number =>
-    isReversed ? edges[edgeIndex].targetNode : edges[edgeIndex].sourceNode;
-  const getBearingDeg = ({edgeIndex, isReversed}: Traversal): number =>
-    getInitialBearingDeg(edges[edgeIndex], isReversed);
-  const streetsByNode = group(
-    edges.flatMap(({kind}, edgeIndex): Traversal[] =>
-      kind === 'shared_street'
-        ? [false, true].map(isReversed => ({edgeIndex, isReversed}))
-        : [],
-    ),
-    getTailNode,
-  );
+  const streetEndsByNode = new Array<StreetEnd[] | null>(
+    getNodeCount(edges),
+  ).fill(null);
+  edges.forEach((edge, edgeIndex) => {
+    if (edge.kind === 'shared_street') {
+      (streetEndsByNode[edge.sourceNode] ??= []).push({
+        edgeIndex,
+        bearingDeg: getInitialBearingDeg(edge, false),
+      });
+      (streetEndsByNode[edge.targetNode] ??= []).push({
+        edgeIndex,
+        bearingDeg: getInitialBearingDeg(edge, true),
+      });
+    }
+  });
 
   return (from, to) => {
-    const getClockwiseAngleDeg = (traversal: Traversal): number =>
-      normalizeDegrees(getBearingDeg(traversal) - getBearingDeg(to));
-    const backward = {...from, isReversed: !from.isReversed};
-    return (streetsByNode.get(getTailNode(to)) ?? [])
-      .filter(
-        ({edgeIndex}) =>
-          edgeIndex !== from.edgeIndex && edgeIndex !== to.edgeIndex,
-      )
-      .map(street => ({
-        edge: edges[street.edgeIndex],
-        side:
-          getClockwiseAngleDeg(street) < getClockwiseAngleDeg(backward)
-            ? 'right'
-            : 'left',
-      }));
+    const nextEdge = edges[to.edgeIndex];
+    const node = to.isReversed ? nextEdge.targetNode : nextEdge.sourceNode;
+    const unwalkedEnds = streetEndsByNode[node]?.filter(
+      ({edgeIndex}) =>
+        edgeIndex !== from.edgeIndex && edgeIndex !== to.edgeIndex,
+    );
+    if (!unwalkedEnds?.length) {
+      return [];
+    }
+    // Clockwise from the next edge, the right side ends at the previous edge.
+    const aheadDeg = getInitialBearingDeg(nextEdge, to.isReversed);
+    const rightSideDeg = normalizeDegrees(
+      getInitialBearingDeg(edges[from.edgeIndex], !from.isReversed) - aheadDeg,
+    );
+    return unwalkedEnds.map(({edgeIndex, bearingDeg}) => ({
+      edge: edges[edgeIndex],
+      side:
+        normalizeDegrees(bearingDeg - aheadDeg) < rightSideDeg
+          ? 'right'
+          : 'left',
+    }));
   };
 }

@@ -23,12 +23,11 @@ export function createRoadwayLookup(
     );
   }
   tree.finish();
+  const coordinates = polygons.map(rings =>
+    rings.map(ring => ring.map(point => [point.x, point.y])),
+  );
   return ({x, y}) =>
-    tree.search(x, y, x, y).some(
-      index =>
-        isPointInPolygon(
-          [x, y],
-          polygons[index].map(ring => ring.map(point => [point.x, point.y])),
-        ) !== false,
-    );
+    tree
+      .search(x, y, x, y)
+      .some(index => isPointInPolygon([x, y], coordinates[index]) !== false);
 }

@@ -51,6 +51,7 @@ function getPenaltyM({kind, level}: GraphEdge): number {
 /** The snapper links both positions to one connected component, never into or across a road, a railway or water. */
 export function createSnapper({edges, obstacles, roadway}: Graph): Snapper {
   const components = findComponents(edges);
+  const penaltiesM = Uint8Array.from(edges, getPenaltyM);
   const isInRoadway = createRoadwayLookup(roadway);
   const snapToStairs = createStairsSnapper(edges, components);
   const edgeSegments = new SegmentIndex(
@@ -60,24 +61,27 @@ export function createSnapper({edges, obstacles, roadway}: Graph): Snapper {
     obstacles.map(obstacle => obstacle.points),
   );
 
-  /** Returns the nearest point of each segment around `position`, best score first. */
+  /** Returns the nearest point of each segment that scores less than `radiusM`, best score first. */
   function findCandidates(position: Point, radiusM: number): Candidate[] {
-    return edgeSegments
-      .findNear(position, radiusM)
-      .map(({lineIndex, pointIndex, from, to}): Candidate => {
-        const point = projectOntoSegment(position, from, to);
-        const distanceM = getPlanarDistanceM(position, point);
-        return {
-          edgeIndex: lineIndex,
+    const candidates: Candidate[] = [];
+    for (const segment of edgeSegments.findNear(position, radiusM)) {
+      const {lineIndex: edgeIndex, pointIndex, from, to} = segment;
+      const point = projectOntoSegment(position, from, to);
+      const distanceM = getPlanarDistanceM(position, point);
+      const scoreM = distanceM + penaltiesM[edgeIndex];
+      if (scoreM < radiusM) {
+        candidates.push({
+          edgeIndex,
           pointIndex,
           point,
           isLinked: true,
-          edgeKind: edges[lineIndex].kind,
+          edgeKind: edges[edgeIndex].kind,
           distanceM,
-          scoreM: distanceM + getPenaltyM(edges[lineIndex]),
-        };
-      })
-      .sort((first, second) => first.scoreM - second.scoreM);
+          scoreM,
+        });
+      }
+    }
+    return candidates.sort((first, second) => first.scoreM - second.scoreM);
   }
 
   /** Returns the best snap of each component that scores less than `radiusM`. */

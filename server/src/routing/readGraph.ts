@@ -42,11 +42,12 @@ const SELECT_CROSSINGS = `
   SELECT id, kind, road_name AS name, road_name_en AS "nameEn", length_m AS "lengthM", has_signal AS "hasSignal",
     has_audible_signal AS "hasAudibleSignal", has_tactile_paving AS "hasTactilePaving"
   FROM graph_crossing`;
+/** PostGIS sorts geometries along a Hilbert curve, so edges that are near on the map are near in memory. */
 const SELECT_EDGES = `
   SELECT source_node AS "sourceNode", target_node AS "targetNode", kind, level, name, name_en AS "nameEn",
     road_side AS "roadSide", incline AS direction, step_count AS "stepCount", has_handrail AS "hasHandrail",
-    way_id AS "wayId", crossing_id AS "crossingId", ${COORDINATES}
-  FROM graph_edge ORDER BY id`;
+    way_id::float8 AS "wayId", crossing_id AS "crossingId", ${COORDINATES}
+  FROM graph_edge ORDER BY geom, id`;
 const SELECT_NODES = `
   SELECT id, crossing_id AS "crossingId", is_elevator AS "isElevator", is_on_island AS "isOnIsland" FROM graph_node`;
 const SELECT_OBSTACLES = `SELECT kind, ${COORDINATES} FROM graph_obstacle`;
@@ -72,6 +73,30 @@ function createNameInterner(): (row: NamedRow) => LocalizedText | null {
   };
 }
 
+/** Equal strings share one object. The driver creates one per row, which makes every comparison read both. */
+function createStringInterner(): <Value extends string | null>(
+  value: Value,
+) => Value {
+  const values = new Map<string | null, string | null>();
+  return <Value extends string | null>(value: Value): Value => {
+    if (!values.has(value)) {
+      values.set(value, value);
+    }
+    return values.get(value) as Value;
+  };
+}
+
+/** Numbers nodes in the order of first use, which gives them the memory locality of their edges. */
+function createNodeNumberer(): (id: number) => number {
+  const indexes = new Map<number, number>();
+  return id => {
+    if (!indexes.has(id)) {
+      indexes.set(id, indexes.size);
+    }
+    return indexes.get(id)!;
+  };
+}
+
 function toStairs({
   kind,
   direction,
@@ -86,6 +111,8 @@ function toStairs({
 
 export async function readGraph(client: ClientBase): Promise<Graph> {
   const internName = createNameInterner();
+  const internString = createStringInterner();
+  const getNodeIndex = createNodeNumberer();
   const crossings = new Map<number | null, GraphCrossing>();
   for (const row of (await client.query<CrossingRow>(SELECT_CROSSINGS)).rows) {
     const {id, name, nameEn, ...attributes} = row;
@@ -96,12 +123,12 @@ export async function readGraph(client: ClientBase): Promise<Graph> {
     (row): GraphEdge => {
       const points = toPoints(row.coordinates);
       return {
-        sourceNode: row.sourceNode,
-        targetNode: row.targetNode,
-        kind: row.kind,
-        level: row.level,
+        sourceNode: getNodeIndex(row.sourceNode),
+        targetNode: getNodeIndex(row.targetNode),
+        kind: internString(row.kind),
+        level: internString(row.level),
         name: internName(row),
-        roadSide: row.roadSide,
+        roadSide: internString(row.roadSide),
         stairs: toStairs(row),
         wayId: row.wayId,
         crossing: crossings.get(row.crossingId) ?? null,
@@ -115,7 +142,10 @@ export async function readGraph(client: ClientBase): Promise<Graph> {
   for (const {id, crossingId, ...attributes} of (
     await client.query<NodeRow>(SELECT_NODES)
   ).rows) {
-    nodes.set(id, {...attributes, crossing: crossings.get(crossingId) ?? null});
+    nodes.set(getNodeIndex(id), {
+      ...attributes,
+      crossing: crossings.get(crossingId) ?? null,
+    });
   }
 
   const obstacleRows = (

@@ -5,5 +5,5 @@ import type {Feature} from './findFeatures';
 export interface StepPosition {
   offsetM: number;
   maneuver: Maneuver;
-  feature?: Feature;
+  feature: Feature | null;
 }

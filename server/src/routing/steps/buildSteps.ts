@@ -55,7 +55,11 @@ function toCrossing(
 ): Crossing | null {
   return crossing
     ? {
-        ...crossing,
+        kind: crossing.kind,
+        hasSignal: crossing.hasSignal,
+        hasAudibleSignal: crossing.hasAudibleSignal,
+        hasTactilePaving: crossing.hasTactilePaving,
+        endsOnIsland: crossing.endsOnIsland,
         roadName: crossing.roadName?.[language] ?? null,
         lengthM: roundToCentimeters(endM - startM),
       }

@@ -48,29 +48,35 @@ function getRoadSide({edge: {roadSide}, isReversed}: Leg): Side | null {
   return roadSide === 'left' ? 'right' : 'left';
 }
 
-interface Stretch {
-  leg: Leg;
-  lengthM: number;
+function getName({edge}: Leg): LocalizedText | null {
+  return edge.kind === 'platform' ? PLATFORM_NAME : edge.name;
 }
 
-/** Returns the value that covers the greatest length, ignoring null. */
+/** Returns the value that covers the greatest length between two offsets, ignoring null. */
 function findDominantValue<Value>(
-  stretches: Stretch[],
+  legs: Leg[],
+  fromM: number,
+  toM: number,
   getValue: (leg: Leg) => Value | null,
 ): Value | null {
-  const lengthsM = new Map<Value | null, number>([[null, -1]]);
-  let dominantValue: Value | null = null;
-  for (const {leg, lengthM} of stretches) {
+  const totals: {value: Value; lengthM: number}[] = [];
+  let dominant: (typeof totals)[number] | undefined;
+  for (const leg of legs) {
     const value = getValue(leg);
-    if (value !== null) {
-      const totalM = (lengthsM.get(value) ?? 0) + lengthM;
-      lengthsM.set(value, totalM);
-      if (totalM > lengthsM.get(dominantValue)!) {
-        dominantValue = value;
-      }
+    if (value === null) {
+      continue;
+    }
+    let total = totals.find(other => other.value === value);
+    if (!total) {
+      total = {value, lengthM: 0};
+      totals.push(total);
+    }
+    total.lengthM += Math.min(leg.endM, toM) - Math.max(leg.startM, fromM);
+    if (!dominant || total.lengthM > dominant.lengthM) {
+      dominant = total;
     }
   }
-  return dominantValue;
+  return dominant?.value ?? null;
 }
 
 /** Describes the path between two offsets by what covers most of its beginning. */
@@ -80,22 +86,18 @@ export function describePath(
   toM: number,
 ): PathDescription {
   const limitM = Math.min(toM, fromM + DESCRIBED_LENGTH_M);
-  const stretches = legs
-    .filter(leg => leg.endM > fromM && leg.startM < limitM)
-    .map(leg => ({
-      leg,
-      lengthM: Math.min(leg.endM, limitM) - Math.max(leg.startM, fromM),
-    }));
-
-  const pathKind = findDominantValue(stretches, leg => getPathKind(leg.edge));
-  const matchingStretches = stretches.filter(
-    ({leg}) => getPathKind(leg.edge) === pathKind,
+  const describedLegs = legs.filter(
+    leg => leg.endM > fromM && leg.startM < limitM,
+  );
+  const pathKind = findDominantValue(describedLegs, fromM, limitM, leg =>
+    getPathKind(leg.edge),
+  );
+  const matchingLegs = describedLegs.filter(
+    leg => getPathKind(leg.edge) === pathKind,
   );
   return {
     pathKind: pathKind ?? 'inferred_sidewalk',
-    name: findDominantValue(matchingStretches, ({edge}) =>
-      edge.kind === 'platform' ? PLATFORM_NAME : edge.name,
-    ),
-    roadSide: findDominantValue(matchingStretches, getRoadSide),
+    name: findDominantValue(matchingLegs, fromM, limitM, getName),
+    roadSide: findDominantValue(matchingLegs, fromM, limitM, getRoadSide),
   };
 }

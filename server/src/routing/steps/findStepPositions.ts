@@ -56,12 +56,10 @@ function findPlainOffsets(
 export function findStepPositions(walk: Walk): StepPosition[] {
   const {polyline, legs} = walk;
   const features = findFeatures(legs);
-  const positions = [
-    ...features.map(feature => ({offsetM: feature.startM, feature})),
-    ...findPlainOffsets(walk, features).map(offsetM => ({offsetM})),
-  ];
+  const plainOffsetsM = findPlainOffsets(walk, features);
   const stepOffsetsM = [
-    ...positions.map(position => position.offsetM),
+    ...features.map(feature => feature.startM),
+    ...plainOffsetsM,
     polyline.lengthM,
   ];
   // A crossing's direction is measured to its far curb, and the direction of what follows from there.
@@ -69,14 +67,17 @@ export function findStepPositions(walk: Walk): StepPosition[] {
     .filter(({crossing, endM}) => crossing && !isNearAny(endM, stepOffsetsM))
     .map(crossing => crossing.endM);
   const directionLimitsM = sortOffsets([...stepOffsetsM, ...farCurbsM]);
+  const createPosition = (
+    offsetM: number,
+    feature: Feature | null,
+  ): StepPosition => ({
+    offsetM,
+    maneuver: getManeuver(getTurnAngleDeg(polyline, directionLimitsM, offsetM)),
+    feature,
+  });
 
-  return insertJunctionCrossings(
-    legs,
-    positions.map(position => ({
-      ...position,
-      maneuver: getManeuver(
-        getTurnAngleDeg(polyline, directionLimitsM, position.offsetM),
-      ),
-    })),
-  ).sort((first, second) => first.offsetM - second.offsetM);
+  return insertJunctionCrossings(legs, [
+    ...features.map(feature => createPosition(feature.startM, feature)),
+    ...plainOffsetsM.map(offsetM => createPosition(offsetM, null)),
+  ]).sort((first, second) => first.offsetM - second.offsetM);
 }

@@ -4,6 +4,7 @@ import simplify from 'simplify-js';
 import {type Maneuver, getAngleDifferenceDeg} from '@gilnoon/domain';
 
 import type {Polyline} from '../Polyline';
+import {getPlanarBearingDeg} from '../plane';
 import type {Feature} from './findFeatures';
 
 /** A line that strays less than this from its chord is straight. */
@@ -31,15 +32,16 @@ export function getTurnAngleDeg(
   if (previousM === undefined || nextM === undefined) {
     return 0;
   }
+  const before = polyline.getPointAt(
+    Math.max(previousM, offsetM - DIRECTION_LENGTH_M),
+  );
+  const corner = polyline.getPointAt(offsetM);
+  const after = polyline.getPointAt(
+    Math.min(nextM, offsetM + DIRECTION_LENGTH_M),
+  );
   return getAngleDifferenceDeg(
-    polyline.getBearingDeg(
-      Math.max(previousM, offsetM - DIRECTION_LENGTH_M),
-      offsetM,
-    ),
-    polyline.getBearingDeg(
-      offsetM,
-      Math.min(nextM, offsetM + DIRECTION_LENGTH_M),
-    ),
+    getPlanarBearingDeg(before, corner),
+    getPlanarBearingDeg(corner, after),
   );
 }
 
@@ -81,22 +83,22 @@ function findCorners(
         ),
     );
   const keptPoints = new Set(simplify(polyline.points, KINK_TOLERANCE_M, true));
+  const endsM = [0, polyline.lengthM];
   const candidates = polyline.offsetsM
-    .filter((_, index) => keptPoints.has(polyline.points[index]))
     .filter(
-      offsetM =>
+      (offsetM, index) =>
+        keptPoints.has(polyline.points[index]) &&
+        !isNearAny(offsetM, stepOffsetsM) &&
         !crossings.some(({startM, endM}) => offsetM > startM && offsetM < endM),
     )
     .map(offsetM => ({
       offsetM,
-      sharpness: Math.abs(
-        getTurnAngleDeg(polyline, [0, polyline.lengthM], offsetM),
-      ),
+      sharpness: Math.abs(getTurnAngleDeg(polyline, endsM, offsetM)),
     }));
   for (const {offsetM} of candidates.sort(
     (first, second) => second.sharpness - first.sharpness,
   )) {
-    if (!isNearAny(offsetM, stepOffsetsM) && !isNearAny(offsetM, cornersM)) {
+    if (!isNearAny(offsetM, cornersM)) {
       cornersM.push(offsetM);
     }
   }
