@@ -65,16 +65,22 @@ describe('minor streets', () => {
     expect(map.getCrossings('1', '2')).toMatchObject([{roadName: null}]);
   });
 
-  test('a step along such an alley does not name the major road', async () => {
-    const map = await importMap({
-      grid,
-      ways: {...ways, CNM: {...STREET, name: ROAD.name}},
-    });
+  test.each([
+    ['shared_street', STREET],
+    ['footway', FOOTWAY],
+  ])(
+    'a step along such a %s does not name the major road',
+    async (pathKind, tags) => {
+      const map = await importMap({
+        grid,
+        ways: {...ways, CNM: {...tags, name: ROAD.name}},
+      });
 
-    expect(map.getRoute('1', 'C').steps).toContainEqual(
-      expect.objectContaining({pathKind: 'shared_street', streetName: null}),
-    );
-  });
+      expect(map.getRoute('1', 'C').steps).toContainEqual(
+        expect.objectContaining({pathKind, streetName: null}),
+      );
+    },
+  );
 
   test('turning into the street is not a crossing', async () => {
     const map = await importMap({grid, ways});

@@ -100,13 +100,13 @@ const PRUNE_STREETS = `
         WHERE structure = 'bridge' AND ST_DWithin(road.geom, edge.geom, 1))));`;
 
 /**
- * OSM often gives an alley the name of the boulevard (로, 대로) that it opens onto. A step with that name
- * would tell the walker to share the boulevard with its vehicles, so the alley stays unnamed.
+ * OSM often gives an alley or a footway the name of the boulevard (로, 대로) that it opens onto. A step with that
+ * name would tell the walker to follow the boulevard, or to share it with vehicles, so such a way stays unnamed.
  */
 const NAME_EDGES = `
   UPDATE walk_edge AS edge SET name = way.name, name_en = way.name_en
   FROM walk_path_way AS way WHERE way.id = edge.way_id AND way.name IS NOT NULL
-    AND NOT (way.is_street AND way.name IN (SELECT name FROM walk_road WHERE name LIKE '%로'));
+    AND NOT (way.kind <> 'sidewalk' AND way.name IN (SELECT name FROM walk_road WHERE name LIKE '%로'));
 
   UPDATE walk_edge SET
     kind = CASE WHEN kind NOT IN ('sidewalk', 'footway') THEN kind WHEN is_in_lanes THEN 'doubtful_sidewalk' ELSE 'sidewalk' END,
