@@ -1,6 +1,6 @@
 import type {Maneuver} from '@gilnoon/domain';
 
-import type {Feature} from './findFeatures';
+import type {Feature} from './Feature';
 
 export interface StepPosition {
   offsetM: number;

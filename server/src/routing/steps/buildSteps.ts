@@ -2,9 +2,9 @@ import type {Crossing, Language, Step} from '@gilnoon/domain';
 
 import {roundToCentimeters, toCoordinates} from '../plane';
 import type {Walk} from '../traceWalk';
+import type {Feature} from './Feature';
 import type {StepPosition} from './StepPosition';
 import {type PathDescription, describePath} from './describePath';
-import type {Feature} from './findFeatures';
 import {findStepPositions} from './findStepPositions';
 import {MIN_STEP_SPACING_M} from './findTurns';
 import {formatStepText} from './formatStepText';
@@ -50,7 +50,7 @@ function describeLeg(
 }
 
 function toCrossing(
-  {crossing, startM, endM}: Feature,
+  {crossing, endsOnIsland, startM, endM}: Feature,
   language: Language,
 ): Crossing | null {
   return crossing
@@ -59,7 +59,7 @@ function toCrossing(
         hasSignal: crossing.hasSignal,
         hasAudibleSignal: crossing.hasAudibleSignal,
         hasTactilePaving: crossing.hasTactilePaving,
-        endsOnIsland: crossing.endsOnIsland,
+        endsOnIsland,
         roadName: crossing.roadName?.[language] ?? null,
         lengthM: roundToCentimeters(endM - startM),
       }
@@ -68,12 +68,14 @@ function toCrossing(
 
 export function createArrivalStep(
   index: number,
-  position: Pick<Step, 'lat' | 'lon' | 'offsetM'>,
+  {lat, lon, offsetM}: Pick<Step, 'lat' | 'lon' | 'offsetM'>,
   sentence: string,
 ): Step {
   return {
     index,
-    ...position,
+    lat,
+    lon,
+    offsetM,
     distanceM: 0,
     maneuver: 'arrive',
     hazard: 'none',
@@ -113,19 +115,16 @@ export function buildSteps(walk: Walk, language: Language): Step[] {
       stairs: feature?.stairs ?? null,
       text: '',
     };
-    step.text = formatStepText(step, steps[index - 1] ?? null, language);
+    step.text = formatStepText(step, steps.at(-1) ?? null, language);
     steps.push(step);
   });
-  const end = {
-    ...polyline.coordinates[polyline.coordinates.length - 1],
-    offsetM: roundToCentimeters(polyline.lengthM),
-  };
+  const {lat, lon} = polyline.coordinates[polyline.coordinates.length - 1];
   const {arrive, arriveBesideRoadway} = STEP_PHRASES[language];
   return [
     ...steps,
     createArrivalStep(
       steps.length,
-      end,
+      {lat, lon, offsetM: roundToCentimeters(polyline.lengthM)},
       walk.endsBesideRoadway ? arriveBesideRoadway : arrive,
     ),
   ];

@@ -4,9 +4,12 @@ import {getPathKind} from './describePath';
 /** A shorter stretch among vehicles, or away from them, is not worth a step. */
 const MIN_STRETCH_LENGTH_M = 25;
 
+function isUnderground(leg: Leg): boolean {
+  return leg.edge.level === 'underground';
+}
+
 /** Returns the offsets where the route goes underground or comes up. */
 export function findUndergroundChanges(legs: Leg[]): number[] {
-  const isUnderground = (leg: Leg): boolean => leg.edge.level === 'underground';
   return legs
     .filter(
       (leg, index) =>

@@ -1,6 +1,7 @@
 import type {Walk} from '../traceWalk';
+import {type Feature, isInCrossing} from './Feature';
 import type {StepPosition} from './StepPosition';
-import {type Feature, findFeatures} from './findFeatures';
+import {findFeatures} from './findFeatures';
 import {findTrafficChanges, findUndergroundChanges} from './findPathChanges';
 import {
   findTurns,
@@ -14,6 +15,14 @@ import {insertJunctionCrossings} from './insertJunctionCrossings';
 /** A shorter link from the path to the destination is not a leg. */
 const MIN_FINAL_APPROACH_M = 1;
 
+function hasRoomForStep(
+  offsetM: number,
+  stepOffsetsM: number[],
+  features: Feature[],
+): boolean {
+  return !isNearAny(offsetM, stepOffsetsM) && !isInCrossing(offsetM, features);
+}
+
 /** Returns the offsets of the steps without a feature: the start, the links, turns and changes of path. */
 function findPlainOffsets(
   {polyline, legs}: Walk,
@@ -21,35 +30,33 @@ function findPlainOffsets(
 ): number[] {
   const pathStartM = legs[0].startM;
   const pathEndM = legs[legs.length - 1].endM;
-  const featureOffsetsM = features.map(feature => feature.startM);
-  const plainOffsetsM = featureOffsetsM.includes(0) ? [] : [0];
-  if (polyline.lengthM - pathEndM >= MIN_FINAL_APPROACH_M && pathEndM > 0) {
-    plainOffsetsM.push(pathEndM);
-  }
-  const getOffsetsM = (): number[] => [
-    ...featureOffsetsM,
-    ...plainOffsetsM,
+  // The offsets of all steps, to which the plain ones are appended.
+  const offsetsM = [
+    ...features.map(feature => feature.startM),
     polyline.lengthM,
   ];
-  const addUnlessNearStep = (offsetM: number): void => {
-    const isInCrossing = features.some(
-      ({crossing, startM, endM}) =>
-        crossing && offsetM > startM && offsetM < endM,
-    );
-    if (!isNearAny(offsetM, getOffsetsM()) && !isInCrossing) {
-      plainOffsetsM.push(offsetM);
-    }
-  };
-
-  addUnlessNearStep(pathStartM);
-  plainOffsetsM.push(
+  const firstPlainIndex = offsetsM.length;
+  if (!features.some(feature => feature.startM === 0)) {
+    offsetsM.push(0);
+  }
+  if (polyline.lengthM - pathEndM >= MIN_FINAL_APPROACH_M && pathEndM > 0) {
+    offsetsM.push(pathEndM);
+  }
+  if (hasRoomForStep(pathStartM, offsetsM, features)) {
+    offsetsM.push(pathStartM);
+  }
+  offsetsM.push(
     ...findUndergroundChanges(legs).filter(
-      offsetM => !getOffsetsM().includes(offsetM),
+      offsetM => !offsetsM.includes(offsetM),
     ),
   );
-  plainOffsetsM.push(...findTurns(polyline, features, getOffsetsM()));
-  findTrafficChanges(legs).forEach(addUnlessNearStep);
-  return plainOffsetsM;
+  offsetsM.push(...findTurns(polyline, features, offsetsM));
+  for (const offsetM of findTrafficChanges(legs)) {
+    if (hasRoomForStep(offsetM, offsetsM, features)) {
+      offsetsM.push(offsetM);
+    }
+  }
+  return offsetsM.slice(firstPlainIndex);
 }
 
 /** Returns where each step but the arrival begins, in route order. */

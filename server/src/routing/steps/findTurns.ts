@@ -5,7 +5,7 @@ import {type Maneuver, getAngleDifferenceDeg} from '@gilnoon/domain';
 
 import type {Polyline} from '../Polyline';
 import {getPlanarBearingDeg} from '../plane';
-import type {Feature} from './findFeatures';
+import {type Feature, isInCrossing} from './Feature';
 
 /** A line that strays less than this from its chord is straight. */
 const KINK_TOLERANCE_M = 2.5;
@@ -27,17 +27,17 @@ export function getTurnAngleDeg(
   offsetsM: number[],
   offsetM: number,
 ): number {
-  const previousM = offsetsM[bisectLeft(offsetsM, offsetM) - 1];
-  const nextM = offsetsM[bisectRight(offsetsM, offsetM)];
-  if (previousM === undefined || nextM === undefined) {
+  const previousIndex = bisectLeft(offsetsM, offsetM) - 1;
+  const nextIndex = bisectRight(offsetsM, offsetM);
+  if (previousIndex < 0 || nextIndex === offsetsM.length) {
     return 0;
   }
   const before = polyline.getPointAt(
-    Math.max(previousM, offsetM - DIRECTION_LENGTH_M),
+    Math.max(offsetsM[previousIndex], offsetM - DIRECTION_LENGTH_M),
   );
   const corner = polyline.getPointAt(offsetM);
   const after = polyline.getPointAt(
-    Math.min(nextM, offsetM + DIRECTION_LENGTH_M),
+    Math.min(offsetsM[nextIndex], offsetM + DIRECTION_LENGTH_M),
   );
   return getAngleDifferenceDeg(
     getPlanarBearingDeg(before, corner),
@@ -89,7 +89,7 @@ function findCorners(
       (offsetM, index) =>
         keptPoints.has(polyline.points[index]) &&
         !isNearAny(offsetM, stepOffsetsM) &&
-        !crossings.some(({startM, endM}) => offsetM > startM && offsetM < endM),
+        !isInCrossing(offsetM, crossings),
     )
     .map(offsetM => ({
       offsetM,

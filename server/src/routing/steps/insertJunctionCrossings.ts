@@ -1,7 +1,8 @@
 import {MINOR_STREET_WIDTH_M} from '../Graph';
 import type {Leg} from '../traceWalk';
+import type {Feature} from './Feature';
 import type {StepPosition} from './StepPosition';
-import {type Feature, MAX_DOGLEG_M} from './findFeatures';
+import {MAX_DOGLEG_M, createStreetCrossing} from './findStreetCrossings';
 
 /** A shorter crossing would begin together with the next step. */
 const MIN_CROSSING_LENGTH_M = 1;
@@ -18,27 +19,27 @@ function getJunctionCrossing(legs: Leg[], index: number): Feature | null {
   const [branch] = branches;
   const farLeg = legs
     .slice(index)
-    .find(leg => leg.branches.some(({side}) => side !== branch.side));
+    .find(
+      leg =>
+        leg.endM - endM > MAX_DOGLEG_M ||
+        leg.branches.some(({side}) => side !== branch.side),
+    );
   if (!farLeg || farLeg.endM - endM > MAX_DOGLEG_M) {
     return null;
   }
-  return {
-    startM: Math.max(endM - MINOR_STREET_WIDTH_M / 2, legs[0].startM),
-    endM: Math.min(
-      farLeg.endM + MINOR_STREET_WIDTH_M / 2,
-      legs[legs.length - 1].endM,
-    ),
-    hazard: 'none',
-    crossing: {
+  const halfWidthM = MINOR_STREET_WIDTH_M / 2;
+  return createStreetCrossing(
+    Math.max(endM - halfWidthM, legs[0].startM),
+    Math.min(farLeg.endM + halfWidthM, legs[legs.length - 1].endM),
+    {
       kind: 'side_street',
-      roadName: branch.edge.name === edge.name ? null : branch.edge.name,
       lengthM: MINOR_STREET_WIDTH_M,
       hasSignal: null,
       hasAudibleSignal: null,
       hasTactilePaving: null,
-      endsOnIsland: false,
+      roadName: branch.edge.name === edge.name ? null : branch.edge.name,
     },
-  };
+  );
 }
 
 /** Shortens `junction` to fit between `features` and `stepOffsetsM`. Returns null if another crossing covers it or no room is left. */
@@ -60,7 +61,7 @@ function fitJunctionCrossing(
     ...stepOffsetsM.filter(offsetM => offsetM > startM - MIN_CROSSING_LENGTH_M),
   );
   return endM - startM >= MIN_CROSSING_LENGTH_M
-    ? {...junction, startM, endM}
+    ? createStreetCrossing(startM, endM, junction.crossing!)
     : null;
 }
 
@@ -86,7 +87,9 @@ export function insertJunctionCrossings(
   const fixedOffsetsM = positions
     .filter(position => !isDescriptionOnly(position))
     .map(position => position.offsetM);
-  const features = positions.flatMap(position => position.feature ?? []);
+  const features = positions
+    .map(position => position.feature)
+    .filter(feature => feature !== null);
 
   const junctions: Feature[] = [];
   for (let index = 0; index < legs.length; index++) {
