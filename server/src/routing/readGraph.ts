@@ -86,8 +86,8 @@ function createStringInterner(): <Value extends string | null>(
   };
 }
 
-/** Numbers nodes in the order of first use, which gives them the memory locality of their edges. */
-function createNodeNumberer(): (id: number) => number {
+/** Indexes nodes in the order of first use, which gives them the memory locality of their edges. */
+function createNodeIndexer(): (id: number) => number {
   const indexes = new Map<number, number>();
   return id => {
     if (!indexes.has(id)) {
@@ -112,7 +112,7 @@ function toStairs({
 export async function readGraph(client: ClientBase): Promise<Graph> {
   const internName = createNameInterner();
   const internString = createStringInterner();
-  const getNodeIndex = createNodeNumberer();
+  const getNodeIndex = createNodeIndexer();
   const crossings = new Map<number | null, GraphCrossing>();
   for (const row of (await client.query<CrossingRow>(SELECT_CROSSINGS)).rows) {
     const {id, name, nameEn, ...attributes} = row;
