@@ -73,7 +73,7 @@ function createNameInterner(): (row: NamedRow) => LocalizedText | null {
   };
 }
 
-/** Equal strings share one object. The driver creates one per row, which makes every comparison read both. */
+/** Equal strings share one instance, so that comparing them is a pointer check. `pg` allocates one per row. */
 function createStringInterner(): <Value extends string | null>(
   value: Value,
 ) => Value {

@@ -7,11 +7,11 @@ const CITY_POINT_RADIUS_M = 12;
 export const CONFLATION_RADIUS_M = 12;
 
 /**
- * A line that meets a major road at less than this runs along it: a bus platform among the city's crosswalks,
+ * A line that meets a major road at a smaller angle runs along it: a bus platform among the city's crosswalks,
  * or a footway drawn onto the center line. Only an OSM crossing way is trusted at such an angle.
  */
 export const MIN_CROSSING_ANGLE_DEG = 35;
-/** The same for an OSM crossing way, and for any line over a minor street. */
+/** The minimum angle for an OSM crossing way, and for any line over a minor street. */
 const MIN_TRUSTED_ANGLE_DEG = 20;
 
 /**

@@ -48,7 +48,7 @@ function getRoadSide({edge: {roadSide}, isReversed}: Leg): Side | null {
   return roadSide === 'left' ? 'right' : 'left';
 }
 
-function getName({edge}: Leg): LocalizedText | null {
+function getPathName({edge}: Leg): LocalizedText | null {
   return edge.kind === 'platform' ? PLATFORM_NAME : edge.name;
 }
 
@@ -97,7 +97,7 @@ export function describePath(
   );
   return {
     pathKind: pathKind ?? 'inferred_sidewalk',
-    name: findDominantValue(matchingLegs, fromM, limitM, getName),
+    name: findDominantValue(matchingLegs, fromM, limitM, getPathName),
     roadSide: findDominantValue(matchingLegs, fromM, limitM, getRoadSide),
   };
 }
